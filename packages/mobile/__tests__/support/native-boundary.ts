@@ -1,0 +1,39 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories can't import. */
+// Everything that is Swift, Kotlin or C++ on a phone is replaced here, and nothing else is.
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+import { nativeModules } from './fakes/native-modules';
+
+Object.assign(NativeModules, nativeModules);
+
+// The libraries' own fakes.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Libraries built on Nitro or Expo objects, which have no fake of their own.
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+jest.mock('react-native-vision-camera', () => require('./fakes/camera').visionCamera);
+jest.mock(
+  'react-native-vision-camera-barcode-scanner',
+  () => require('./fakes/camera').barcodeScanner,
+);

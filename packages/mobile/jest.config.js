@@ -1,0 +1,39 @@
+const path = require('node:path');
+
+/** Dependencies that ship ES modules, Flow or TypeScript, by the start of their name. */
+const needsBabel = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@bam.tech',
+  '@formatjs',
+  '@gorhom',
+  '@noble',
+  '@peculiar',
+  '@shopify',
+  'asn1js',
+  'expo',
+  'hpke',
+  'mrz',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testEnvironment: './__tests__/support/environment.js',
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  resolver: './__tests__/support/resolver.js',
+  setupFiles: ['./__tests__/support/native-boundary.ts'],
+  moduleNameMapper: {
+    // One prebuilt file, where the ES build is a module for each icon.
+    '^lucide-react-native$': require.resolve('lucide-react-native'),
+  },
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+    '^.+\\.(onnx|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!${needsBabel.join('|')})`],
+  // A first render also transforms every lazily required module, which is slow on a cold cache.
+  testTimeout: 120_000,
+};

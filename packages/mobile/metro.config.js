@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const defaults = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaults, {
+  // Dependencies are hoisted to the workspace root, and `common` is a sibling.
+  watchFolders: [path.resolve(__dirname, '../..')],
+  resolver: { assetExts: [...defaults.resolver.assetExts, 'onnx'] },
+});
