@@ -1,0 +1,2 @@
+export { readTypedDate, type TypedDate } from './date';
+export { asciiDigits, cleanText, foldForSearch } from './text';
