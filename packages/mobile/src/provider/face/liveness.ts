@@ -20,7 +20,7 @@ export interface Liveness {
 }
 
 /** Limits on `headTurn`. A flat picture would have to cross the gap between them on both sides. */
-const AHEAD_WITHIN = 0.1;
+const AHEAD_WITHIN = 0.12;
 const TURNED_BEYOND = 0.2;
 /** One frame may be a slip of the detector. */
 const FRAMES_TO_HOLD = 2;
@@ -55,7 +55,8 @@ export function startLiveness(random: number): Liveness {
 /** The pose to ask for, or null once the face has shown itself live. */
 export const askedPose = ({ poses, done }: Liveness): Pose | null => poses[done] ?? null;
 
-function poseOf(face: Face): Pose | null {
+/** The pose that a face shows, or null between two poses. */
+export function poseOf(face: Face): Pose | null {
   const turn = headTurn(face);
   if (Math.abs(turn) < AHEAD_WITHIN) return 'ahead';
   if (turn > TURNED_BEYOND) return 'left';

@@ -1,0 +1,4 @@
+import type { Uptime } from './types';
+
+/** Since the page was opened. */
+export const uptime: Uptime = () => performance.now();
