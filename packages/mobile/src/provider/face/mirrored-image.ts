@@ -1,6 +1,5 @@
 import type { Image } from 'react-native-nitro-image';
-
-import { toBase64 } from '@identity-check/common';
+import { fromByteArray } from 'react-native-quick-base64';
 
 import type { Picture } from '../documents/types';
 
@@ -17,7 +16,7 @@ export async function unmirroredPicture(mirrored: Image, longestSide: number): P
     const drawn = await flipped.resizeAsync(width, height);
     images.push(drawn);
     const { buffer } = await drawn.toEncodedImageDataAsync('jpg', 85);
-    return { base64: toBase64(new Uint8Array(buffer)), width, height };
+    return { base64: fromByteArray(new Uint8Array(buffer)), width, height };
   } finally {
     images.forEach((image) => image.dispose());
   }
