@@ -23,9 +23,17 @@ export async function showFace(noseOffset: number, pause = sleep): Promise<void>
   });
 }
 
+/** Waits as long as it takes: storage runs on real threads, whatever the test's clock does. */
+export async function until(isTrue: () => unknown, pause = sleep): Promise<void> {
+  while (!isTrue()) await act(() => pause(1));
+}
+
+export const selfieCameraOpens = (pause = sleep): Promise<void> =>
+  until(() => screen.queryByLabelText('Selfie camera'), pause);
+
 /** Turns a face as the English prompts ask, until the selfie camera closes. */
 export async function followSelfiePrompts(pause = sleep): Promise<void> {
-  await screen.findByLabelText('Selfie camera');
+  await selfieCameraOpens(pause);
   for (let frame = 0; screen.queryByLabelText('Selfie camera'); frame++) {
     if (frame > 200) throw new Error('The selfie was not taken');
     const side = screen.queryByText(/your left/) ? 1 : screen.queryByText(/your right/) ? -1 : 0;

@@ -1,28 +1,19 @@
-import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { Camera } from 'react-native-vision-camera';
 
 import { useCameraActive } from '../../hooks/camera/useCameraActive';
+import { useDevice } from '../../hooks/camera/useDevice';
 import { useFrameLoop } from '../../hooks/camera/useFrameLoop';
 import { useLatestImage } from '../../hooks/face/useLatestImage';
 import { unmirroredPicture } from '../../provider/face/mirrored-image';
 import { FRAME_SIDE, type SelfieCameraProps } from './types';
 
-/** A camera that isn't listed yet looks the same as one that doesn't exist. */
-const DEVICE_WAIT_MS = 5000;
-
 export function SelfieCamera({ label, onFrame, onFailed }: SelfieCameraProps): ReactNode {
-  const device = useCameraDevice('front');
+  const device = useDevice('front', () => onFailed('unavailable'));
   const isActive = useCameraActive();
   const { output, take } = useLatestImage();
   const outputs = useMemo(() => [output], [output]);
-  const fail = useEffectEvent(onFailed);
-
-  useEffect(() => {
-    if (device) return;
-    const timer = setTimeout(() => fail('unavailable'), DEVICE_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [device]);
 
   useFrameLoop({
     isRunning: isActive,

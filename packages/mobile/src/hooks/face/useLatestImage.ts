@@ -45,13 +45,16 @@ function createMailbox(): Mailbox {
 
 /**
  * A camera output that keeps the newest frame as an upright image, in memory only. `take` gives
- * each image once, and the caller disposes of it.
+ * each image once, and the caller disposes of it. A new `resolution` object restarts the output.
  */
-export function useLatestImage(): { output: CameraFrameOutput; take: Mailbox['take'] } {
+export function useLatestImage(resolution = RESOLUTION): {
+  output: CameraFrameOutput;
+  take: Mailbox['take'];
+} {
   const [{ onFrame, take }] = useState(createMailbox);
   useEffect(() => () => take()?.dispose(), [take]);
   const output = useFrameOutput({
-    targetResolution: RESOLUTION,
+    targetResolution: resolution,
     // Android can make a bitmap of this format, and not of its native one.
     pixelFormat: 'yuv',
     enablePhysicalBufferRotation: true,

@@ -1,23 +1,26 @@
 import type { Model, Tensor } from './types';
 import { loadWasmModel } from './wasm-model';
 
-/** Load a model under a number, or run the model of that number. Answered on the message's port. */
-export type WorkerRequest = { model: number } & (
-  { source: string | Uint8Array } | { input: Tensor }
-);
+/** Loads the model at `url` if need be, and runs it on any `input`. Answered on the message's port. */
+export interface WorkerRequest {
+  url: string;
+  input?: Tensor;
+}
 
 export type WorkerAnswer = { outputs: Record<string, Tensor> } | { failure: string };
 
-const models = new Map<number, Model>();
+const models = new Map<string, Model>();
 
-async function answer(request: WorkerRequest): Promise<WorkerAnswer> {
+async function download(url: string): Promise<Model> {
+  const response = await fetch(url);
+  return loadWasmModel(new Uint8Array(await response.arrayBuffer()));
+}
+
+async function answer({ url, input }: WorkerRequest): Promise<WorkerAnswer> {
   try {
-    if ('source' in request) {
-      models.set(request.model, await loadWasmModel(request.source));
-      return { outputs: {} };
-    }
-    const model = models.get(request.model);
-    return model ? { outputs: await model.run(request.input) } : { failure: 'No such model' };
+    const model = models.get(url) ?? (await download(url));
+    models.set(url, model);
+    return { outputs: input ? await model.run(input) : {} };
   } catch (error) {
     return { failure: String(error) };
   }

@@ -11,6 +11,6 @@ export interface Model {
 
 /** Runs ONNX models on the device. */
 export interface ModelRunner {
-  /** Loads a model from our own origin or from its bytes. Rejects if it can't be had or read. */
-  load(source: string | Uint8Array): Promise<Model>;
+  /** Loads a model from a file, or in a browser from a URL. Rejects if it can't be had or read. */
+  load(location: string): Promise<Model>;
 }
