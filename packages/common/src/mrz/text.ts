@@ -1,3 +1,4 @@
+import { asciiDigits } from '../typing';
 import { MrzError } from './error';
 import { cut, LAYOUTS, type Layout } from './layouts';
 
@@ -7,20 +8,31 @@ export const MAX_MRZ_TEXT = 2000;
 const LINE_BREAK = /[\n\r\u0085\u2028\u2029]/;
 const UNSEEN = /[\s\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** The non-blank lines of typed, pasted or recognised text, in capitals and without spaces. */
 export function mrzLines(text: string): string[] {
-  return text
+  return asciiDigits(text)
     .normalize('NFKD')
     .replace(ACCENTS, '')
     .toUpperCase()
-    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[«≪《]/g, '<<')
     .replace(/[‹〈⟨]/g, '<')
     .split(LINE_BREAK)
     .map((line) => line.replace(UNSEEN, ''))
     .filter((line) => line !== '');
+}
+
+/**
+ * Typed lines with their trailing fillers recounted, since few people count twenty of them right.
+ * The second line ends in a check digit, so it gives the length.
+ */
+export function recountFillers(text: string): string {
+  const lines = mrzLines(text);
+  const length = lines[1]?.length;
+  if (length === undefined || lines[1]?.endsWith('<')) return text;
+  return lines
+    .map((line) => line.replace(/<+$/, '').padEnd(line.endsWith('<') ? length : 0, '<'))
+    .join('\n');
 }
 
 function layoutOf(zone: string): Layout | undefined {
