@@ -1,0 +1,1 @@
+export { browserPasskeys as passkeys } from '@identity-check/browser';
