@@ -1,0 +1,21 @@
+/** The object identifiers that more than one module needs. */
+export const OID = {
+  signedData: '1.2.840.113549.1.7.2',
+  contentType: '1.2.840.113549.1.9.3',
+  messageDigest: '1.2.840.113549.1.9.4',
+  rsa: '1.2.840.113549.1.1.1',
+  rsaPss: '1.2.840.113549.1.1.10',
+  ecPublicKey: '1.2.840.10045.2.1',
+  ecdsaWithSha256: '1.2.840.10045.4.3.2',
+  p256: '1.2.840.10045.3.1.7',
+  sha256: '2.16.840.1.101.3.4.2.1',
+  country: '2.5.4.6',
+  commonName: '2.5.4.3',
+  subjectKeyId: '2.5.29.14',
+  basicConstraints: '2.5.29.19',
+  authorityKeyId: '2.5.29.35',
+  extendedKeyUsage: '2.5.29.37',
+  securityObject: '2.23.136.1.1.1',
+  masterList: '2.23.136.1.1.2',
+  masterListSigner: '2.23.136.1.1.3',
+} as const;
