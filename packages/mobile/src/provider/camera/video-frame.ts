@@ -1,35 +1,35 @@
 import type { Picture } from '../documents/types';
+import type { Area } from './area';
 
-/** A part of a frame, in its pixels. */
-export interface Area {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
+/** A canvas that is on no page. */
+export function newCanvas(): CanvasRenderingContext2D {
+  const context = document.createElement('canvas').getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('This browser has no canvas');
+  return context;
+}
+
+/** What is drawn on a canvas, as a JPEG. */
+export function canvasPicture({ canvas }: CanvasRenderingContext2D): Picture {
+  const [, base64 = ''] = canvas.toDataURL('image/jpeg', 0.85).split(',');
+  return { base64, width: canvas.width, height: canvas.height };
 }
 
 function drawFrame(
   video: HTMLVideoElement,
   longestSide: number,
-  area: Area = { x: 0, y: 0, width: video.videoWidth, height: video.videoHeight },
+  { x, y, width, height }: Area = {
+    x: 0,
+    y: 0,
+    width: video.videoWidth,
+    height: video.videoHeight,
+  },
 ): CanvasRenderingContext2D {
-  const scale = Math.min(1, longestSide / Math.max(area.width, area.height));
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.round(area.width * scale);
-  canvas.height = Math.round(area.height * scale);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('This browser has no canvas');
-  context.drawImage(
-    video,
-    area.x,
-    area.y,
-    area.width,
-    area.height,
-    0,
-    0,
-    canvas.width,
-    canvas.height,
-  );
+  const scale = Math.min(1, longestSide / Math.max(width, height));
+  const context = newCanvas();
+  const { canvas } = context;
+  canvas.width = Math.round(width * scale);
+  canvas.height = Math.round(height * scale);
+  context.drawImage(video, x, y, width, height, 0, 0, canvas.width, canvas.height);
   return context;
 }
 
@@ -49,7 +49,5 @@ export function framePicture(
   longestSide = Infinity,
   area?: Area,
 ): Picture {
-  const { canvas } = drawFrame(video, longestSide, area);
-  const [, base64 = ''] = canvas.toDataURL('image/jpeg', 0.85).split(',');
-  return { base64, width: canvas.width, height: canvas.height };
+  return canvasPicture(drawFrame(video, longestSide, area));
 }
