@@ -39,6 +39,8 @@ const asDigits = (text: string): string => text.replace(/[A-Z]/g, (seen) => AS_D
 const asLetters = (text: string): string =>
   text.replace(/\d/g, (seen) => AS_LETTER[seen] ?? UNREAD);
 const asCountry = (text: string): string => asLetters(text).replace(/^[DO]([<K]<|<K)$/, 'D<<');
+/** Letters only, but for the US green card's C1 and C2. */
+const asDocumentCode = (text: string): string => asLetters(text).replace(/^L/, 'I');
 const asSex = (text: string): string => text.replace(/[^FMX<]/, UNREAD);
 
 /** In a row of fillers at the end of a number, a K is a misread filler. */
@@ -64,7 +66,7 @@ function repairByPosition(seen: string, layout: Layout): string {
   const withDigit = (span?: Span): Span | undefined => span && [span[0], span[1] + 1];
   const lastCovered = layout.composite[layout.composite.length - 1];
   const rules: [Span | undefined, (text: string) => string][] = [
-    [DOCUMENT_CODE, (text) => text.charAt(0).replace(/[1L]/, 'I') + asLetters(text.charAt(1))],
+    [/^C[12]USA/.test(seen) ? undefined : DOCUMENT_CODE, asDocumentCode],
     [ISSUING_COUNTRY, asCountry],
     [layout.nationality, asCountry],
     [layout.name, asName(layout.givenNames ? /^.*?<</ : /^.*?<<(<|.*?<<)/)],

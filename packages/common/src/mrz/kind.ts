@@ -19,7 +19,7 @@ const CARD_CODE = /^(?!AC)[IAC][A-UW-Z<]$/;
 export function kindOf(zone: string, layout: Layout): MrzKind {
   const code = cut(zone, DOCUMENT_CODE);
   if (code.startsWith('V')) throw new MrzError('visa', 'kind', 'this is a visa');
-  if (code.startsWith('D')) {
+  if (code.startsWith('D') && layout.format === 'td1') {
     throw new MrzError('driving_licence', 'kind', 'this is a driving licence');
   }
   if (layout.format === 'td3') {

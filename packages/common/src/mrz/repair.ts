@@ -3,8 +3,8 @@ import { checkedNumber, checkRemainder } from './checks';
 import { MrzError } from './error';
 import { cut, type Span } from './layouts';
 
-/** Pairs that look alike, and that a check digit tells apart. It is blind to 6 and G. */
-const PAIRS = ['0O', '1I', '2Z', '5S', '8B'];
+/** Pairs that look alike, and that a check digit tells apart. It is blind to 6 and G. A 0 is only ever taken for an O. */
+const PAIRS = ['0O', '0D', '0Q', '1I', '2Z', '5S', '8B'];
 
 const isLetter = (character = ''): boolean => /[A-Z]/.test(character);
 const isDigit = (character = ''): boolean => /\d/.test(character);

@@ -9,8 +9,10 @@ export interface Row {
   centreOf(index: number): { x: number; y: number };
 }
 
-const LINE_LENGTHS = [30, 36, 44];
-const FEWEST_MARKS = 18;
+const FEWEST_MARKS = 14;
+
+/** So few marks beyond a gap are the page's edge or its pattern. */
+const MOST_STRAYS = 3;
 
 /** Glare may wipe out this many characters in the middle of a row. */
 const WIDEST_GAP = 10;
@@ -64,10 +66,26 @@ function chain(marks: Mark[]): Mark[][] {
   return chains.map((found) => found.marks).filter((found) => found.length >= FEWEST_MARKS);
 }
 
+const stepsOf = (marks: Mark[]): number[] =>
+  marks.slice(1).map((mark, at) => mark.x - (marks[at]?.x ?? 0));
+
+function withoutStrays(marks: Mark[], pitch: number): Mark[] {
+  const isGap = marks.map((mark, at) => {
+    const before = marks[at - 1] ?? mark;
+    return (
+      mark.x - before.x > 1.35 * pitch &&
+      mark.x - before.x - (mark.width + before.width) / 2 > 0.7 * pitch
+    );
+  });
+  const start = Math.max(0, isGap.lastIndexOf(true, MOST_STRAYS));
+  const end = isGap.indexOf(true, -MOST_STRAYS);
+  return marks.slice(start, end < 0 ? undefined : end);
+}
+
 /** Counts the places in a chain, where characters may have run together or be missing. */
-function toRow(marks: Mark[]): Row {
-  const steps = marks.slice(1).map((mark, at) => mark.x - (marks[at]?.x ?? 0));
-  const usualPitch = quantile(steps, 0.45);
+function toRow(chained: Mark[]): Row {
+  const usualPitch = quantile(stepsOf(chained), 0.45);
+  const marks = withoutStrays(chained, usualPitch);
   const centres = marks.flatMap(({ x, width }) => {
     const joined = Math.max(1, Math.round(width / usualPitch + 0.25));
     return Array.from({ length: joined }, (_, at) => x + (at - (joined - 1) / 2) * usualPitch);
@@ -98,15 +116,5 @@ function toRow(marks: Mark[]): Row {
   };
 }
 
-/** The rows that make up an MRZ, from the top, or none unless all of them are in view. */
-export function findMrzRows(marks: Mark[]): Row[] {
-  const rows = chain(marks)
-    .map(toRow)
-    .sort((one, other) => one.centreOf(0).y - other.centreOf(0).y);
-  for (const length of LINE_LENGTHS) {
-    const lineCount = length === 30 ? 3 : 2;
-    const found = rows.filter(({ count }) => count === length).slice(-lineCount);
-    if (found.length === lineCount) return found;
-  }
-  return [];
-}
+/** The rows of evenly spaced characters among marks. */
+export const findRows = (marks: Mark[]): Row[] => chain(marks).map(toRow);

@@ -37,6 +37,18 @@ export function boxBlur({ data, width, height }: GreyImage, radius: number): Gre
   };
 }
 
+/** The level of plain paper once the light is evened out. */
+export const PAPER = 160;
+
+/** The image with shadows and glare taken out: each pixel as it stands out from its surroundings. */
+export function evenLight(image: GreyImage, radius: number): GreyImage {
+  const around = boxBlur(boxBlur(image, radius), radius).data;
+  const data = image.data.map((level, at) =>
+    Math.min(255, Math.max(0, PAPER + level - (around[at] ?? 0))),
+  );
+  return { ...image, data };
+}
+
 /** The brightness between pixels. Beyond the edge it is the edge's. */
 export function brightnessAt({ data, width, height }: GreyImage, x: number, y: number): number {
   const column = Math.min(width - 1.001, Math.max(0, x));

@@ -1,4 +1,4 @@
-import { boxBlur, type GreyImage } from './grey-image';
+import { boxBlur, PAPER, type GreyImage } from './grey-image';
 
 /** The box around one connected patch of ink, by its centre. */
 export interface Mark {
@@ -9,14 +9,12 @@ export interface Mark {
 }
 
 /** Ink is darker than its surroundings by this many levels, plus a share of the usual nearby. */
-const LEAST_CONTRAST = 7;
+const LEAST_CONTRAST = 6;
 const CONTRAST_SHARE = 0.9;
 
 function inkOf(image: GreyImage): Uint8Array {
   const radius = Math.round(image.width / 60);
-  const smooth = boxBlur(image, 1).data;
-  const around = boxBlur(image, radius).data;
-  const darkness = smooth.map((level, at) => Math.max(0, (around[at] ?? 0) - level));
+  const darkness = boxBlur(image, 1).data.map((level) => Math.max(0, PAPER - level));
   // The bar rises with the contrast nearby, which keeps blurred characters apart.
   const usual = boxBlur({ ...image, data: darkness }, radius).data;
   return darkness.map((dark, at) =>
@@ -48,7 +46,7 @@ function takeMark(ink: Uint8Array, width: number, start: number): Mark {
   };
 }
 
-/** The patches of ink that are about the size of an MRZ's characters, from left to right. */
+/** The character-sized patches of ink in an evenly lit image, from left to right. */
 export function findMarks(image: GreyImage): Mark[] {
   const ink = inkOf(image);
   const marks: Mark[] = [];

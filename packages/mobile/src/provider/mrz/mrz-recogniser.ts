@@ -2,9 +2,10 @@ import type { Area } from '../camera/area';
 import { cellOf } from './cells';
 import { activations, ALPHABET, unpackModel, type CharacterModel } from './character-model';
 import storedModel from './character-model.json';
-import { findMrzRows, type Row } from './character-rows';
-import type { GreyImage } from './grey-image';
+import { findRows, type Row } from './character-rows';
+import { evenLight, type GreyImage } from './grey-image';
 import { findMarks } from './ink-marks';
+import { pickMrzRows } from './mrz-rows';
 
 /** A character is reported only if the model is this sure of it. */
 const LEAST_CONFIDENCE = 0.7;
@@ -31,11 +32,11 @@ function boxOf(row: Row): Area {
 }
 
 /**
- * The lines of the MRZ in a picture, with `?` where unsure, and where they are. There are none
- * unless all of them are in view.
+ * The lines of the MRZ in a picture, with `?` where unsure, and where they are. There may be none.
  */
-export function recogniseMrz(image: GreyImage): { text: string; boxes: Area[] } {
-  const rows = findMrzRows(findMarks(image));
+export function recogniseMrz(frame: GreyImage): { text: string; boxes: Area[] } {
+  const image = evenLight(frame, Math.round(frame.width / 75));
+  const rows = pickMrzRows(findRows(findMarks(image)));
   const lines = rows.map((row) =>
     Array.from({ length: row.count }, (_, at) => characterIn(cellOf(image, row, at))).join(''),
   );
