@@ -6,7 +6,15 @@ export interface GreyImage {
 }
 
 /** The brightness of RGBA pixels. */
-export function toGrey({ data, width, height }: Omit<ImageData, 'colorSpace'>): GreyImage {
+export function toGrey({
+  data,
+  width,
+  height,
+}: {
+  data: ArrayLike<number>;
+  width: number;
+  height: number;
+}): GreyImage {
   const grey = new Uint8Array(width * height);
   for (let at = 0; at < grey.length; at++) {
     grey[at] = ((data[at * 4] ?? 0) + 2 * (data[at * 4 + 1] ?? 0) + (data[at * 4 + 2] ?? 0)) >> 2;
