@@ -1,0 +1,1 @@
+export { QrCode as PassCode } from '../ui/QrCode';

@@ -1,0 +1,3 @@
+export * from './settings';
+export * from './sign-pass';
+export type { WalletSettings } from './types';
