@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
+type Fault = 'required' | 'too_long' | 'email_invalid';
+
 interface Typed {
   /** For a `Field`. */
   field: { value: string; onChangeText: (text: string) => void; error: string | undefined };
@@ -16,7 +18,7 @@ export function useTyped(rule: z.ZodType<string>, initial = ''): Typed {
   const [value, onChangeText] = useState(initial);
   const [wasChecked, setChecked] = useState(false);
   const { data, error } = rule.safeParse(value);
-  const fault = wasChecked ? error?.issues[0]?.message : undefined;
+  const fault = wasChecked ? (error?.issues[0]?.message as Fault | undefined) : undefined;
   return {
     field: { value, onChangeText, error: fault && t(`forms.${fault}`) },
     check() {

@@ -45,7 +45,7 @@ const emsOf = (text: string) =>
 function watermarkRows(text: string, pictureHeight: number): TextLine[] {
   const span = Math.hypot(WIDTH, pictureHeight);
   const leading = 3 * WATERMARK_SIZE;
-  const repeats = Math.ceil((3 * span) / (emsOf(text) * WATERMARK_SIZE));
+  const repeats = Math.ceil((2 * span) / (emsOf(text) * WATERMARK_SIZE));
   const row = LEFT_TO_RIGHT_MARK + `${text}\u2003\u2003`.repeat(repeats);
   return Array.from({ length: Math.ceil(span / leading) + 1 }, (_, index) => ({
     text: row,
