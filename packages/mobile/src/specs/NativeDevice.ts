@@ -5,6 +5,8 @@ export interface Spec extends TurboModule {
   serverHost(): string;
   /** Milliseconds since the phone started, sleep included. The user can't set this clock. */
   uptimeMs(): number;
+  /** Android picks Chinese, Japanese and Korean glyph shapes by this locale. iOS ignores it. */
+  setTextLocale(tag: string): void;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeDevice');

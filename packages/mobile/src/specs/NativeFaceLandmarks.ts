@@ -4,10 +4,9 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export type FacePoint = { x: number; y: number };
 
 export type NativeFace = {
-  box: { x: number; y: number; width: number; height: number };
   /** The centres of the two eyes, in any order. */
   eyes: FacePoint[];
-  /** The tip of the nose on iOS, its base on Android. */
+  /** The tip of the nose. Android has only its base for all but the most prominent face. */
   nose: FacePoint;
   /** The outline of the outer lips on iOS, the two corners of the mouth on Android. */
   mouth: FacePoint[];

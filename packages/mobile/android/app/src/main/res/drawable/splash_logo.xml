@@ -1,0 +1,17 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="288dp"
+    android:height="288dp"
+    android:viewportWidth="144"
+    android:viewportHeight="144">
+    <group android:translateX="18" android:translateY="18">
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M54 30c5 4 11 6 18 6v18c0 12-8 19.5-18 24-10-4.5-18-12-18-24V36c7 0 13-2 18-6z" />
+        <path
+            android:pathData="M46 54l5.5 5.5L62 48"
+            android:strokeColor="@color/brand"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="4.5" />
+    </group>
+</vector>
