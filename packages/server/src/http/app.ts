@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { REQUEST_TIMEOUT_MS, SERVER_TIME_HEADER } from '@identity-check/common';
-import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -35,7 +35,7 @@ export async function createApp(
 
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL, stream: logStream },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
