@@ -26,11 +26,20 @@ module.exports = {
   resolver: './__tests__/support/resolver.js',
   setupFiles: ['./__tests__/support/native-boundary.ts'],
   moduleNameMapper: {
-    // One prebuilt file, where the ES build is a module for each icon.
-    '^lucide-react-native$': require.resolve('lucide-react-native'),
+    '^lucide-react-native/icons/(.*)$': path.join(
+      require.resolve('lucide-react-native'),
+      '../icons/$1.js',
+    ),
   },
   transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {
+        configFile: path.join(__dirname, 'babel.config.js'),
+        // Metro handles `import()` itself.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
     '^.+\\.(onnx|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [`node_modules/(?!${needsBabel.join('|')})`],

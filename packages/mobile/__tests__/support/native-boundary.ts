@@ -2,10 +2,13 @@
 // Everything that is Swift, Kotlin or C++ on a phone is replaced here, and nothing else is.
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import { NativeModules } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 import { nativeModules } from './fakes/native-modules';
 
 Object.assign(NativeModules, nativeModules);
+jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./fakes/network'));
 
 // The libraries' own fakes.
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -31,8 +34,21 @@ jest.mock(
 
 // Libraries built on Nitro or Expo objects, which have no fake of their own.
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('react-native-quick-crypto', () => require('node:crypto'));
-jest.mock('react-native-vision-camera', () => require('./fakes/camera').visionCamera);
+jest.mock('react-native-nitro-modules', () => require('./fakes/crypto-engine'));
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///a%20b.onnx' }) }),
+  },
+}));
+jest.mock('onnxruntime-react-native', () => ({
+  InferenceSession: { create: jest.fn() },
+  Tensor: jest.fn((type, data, dims) => ({ type, data, dims })),
+}));
+jest.mock('react-native-vision-camera-ocr-plus', () => ({ PhotoRecognizer: jest.fn() }));
+jest.mock('react-native-vision-camera', () => ({
+  ...require('./fakes/camera').visionCamera,
+  ...require('./fakes/frame-output').frameOutput,
+}));
 jest.mock(
   'react-native-vision-camera-barcode-scanner',
   () => require('./fakes/camera').barcodeScanner,

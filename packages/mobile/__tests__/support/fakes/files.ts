@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { nativeError } from './native-error';
 
 /** The phone's files, by absolute path. */

@@ -18,6 +18,7 @@ const imageOf = (jpeg: Uint8Array): object =>
     width: 480,
     height: 640,
     mirrorHorizontallyAsync: async () => imageOf(jpeg),
+    cropAsync: async () => imageOf(jpeg),
     resizeAsync: async () => imageOf(jpeg),
     toEncodedImageDataAsync: async () => ({ buffer: Uint8Array.from(jpeg).buffer }),
   });

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { ReactNativeBlobUtil } from './files';
 import { RNKeychainManager } from './keychain';
 
@@ -8,6 +10,7 @@ import { RNKeychainManager } from './keychain';
 export const nativeModules = {
   NativeDevice: {
     serverHost: jest.fn(() => 'identity-check.test'),
+    setTextLocale: jest.fn(),
     uptimeMs: jest.fn(() => performance.now()),
   },
   NativeFaceLandmarks: { detect: jest.fn().mockResolvedValue([]) },
@@ -24,8 +27,13 @@ export const nativeModules = {
     removeListeners() {},
     isSupported: jest.fn((_technology, answer) => answer(null, false)),
   },
+  QuickBase64: {
+    base64FromArrayBuffer: (bytes: ArrayBuffer) => Buffer.from(bytes).toString('base64'),
+    base64ToArrayBuffer: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,
+  },
   ReactNativeBlobUtil,
   RNBootSplash: { getConstants: () => ({}), hide: jest.fn().mockResolvedValue(undefined) },
+  RNGetRandomValues: {},
   RNHapticFeedback: { trigger: jest.fn() },
   RNKeychainManager,
   RNShare: { getConstants: () => ({}), open: jest.fn().mockResolvedValue({ success: true }) },
