@@ -6,9 +6,9 @@ import {
   type ApiClientOptions,
   type EventStreamOptions,
 } from '@identity-check/common';
-import axios from 'axios';
 
 import { createCell } from '../storage/observable';
+import { http } from './http';
 
 /** Changes when this device's clock turns out to differ from the server's. */
 export const clockOffset = createCell(0);
@@ -17,7 +17,7 @@ export const clock = createServerClock(clockOffset.set);
 
 /** A client of the server that served this page. Every reply corrects `clock`. */
 export const connect = (options: Pick<ApiClientOptions, 'token' | 'onUnauthorized'> = {}): Api =>
-  createApiClient({ ...options, http: axios, onServerTime: clock.observe });
+  createApiClient({ ...options, http, onServerTime: clock.observe });
 
 /** Follows the server's pushes until the returned function is called. */
 export function listen(options: Omit<EventStreamOptions, 'origin' | 'connect'>): () => void {
