@@ -99,6 +99,9 @@
   padding: 0.3em 0.6em;
   border: 1px solid;
 }
+.police th:nth-child(-n + 2) {
+  inline-size: 25%;
+}
 .police td {
   block-size: 2.7em;
   font-size: 0.9em;
