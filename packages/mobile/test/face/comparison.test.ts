@@ -30,7 +30,7 @@ test('the score is 1 for one picture, 0.80 at a distance of 0.6, and falls from 
 });
 
 test('real photos: pairs of one person pass, and nearly all pairs of two people fail', async (t) => {
-  const photos = [];
+  const photos: { person: number; embedding: Float32Array }[] = [];
   for (const [person, rasters] of PEOPLE.entries()) {
     for (const raster of rasters) {
       photos.push({ person, embedding: await embeddingOf(encodePicture(raster)) });
