@@ -66,3 +66,21 @@ test('desk: a French browser gets French, and the choice of English is kept', as
   await page.reload();
   await expect(page.getByText('No records yet')).toBeVisible();
 });
+
+test('desk: the demo page shows a live desk, whose record goes when the clock is moved on', async ({
+  newPage,
+  guest,
+}) => {
+  const page = await newPage();
+  await page.goto('/');
+  await expect(page.getByText('P<SWESPECIMEN<<INGRID<MAJA')).toBeVisible();
+  const desk = page.frameLocator('.desk-frame');
+  const link = await desk.getByRole('img', { name: 'Check-in QR code' }).getAttribute('data-text');
+  expect(await page.evaluate(() => localStorage.getItem('demo.code.reception'))).toBe(link);
+  await guest.send(link ?? '');
+  await expect(desk.getByText('INGRID MAJA SPECIMEN')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Move the clock on' }).click();
+  await expect(page.getByText('It is now')).toBeVisible();
+  await expect(desk.getByText('No records yet')).toBeVisible();
+});

@@ -103,6 +103,7 @@ test('desk: after a key replacement old records open and old codes fail, even if
   await owner.press('Replace the key');
   const newCode = await keepRecoveryCode(owner, 'Replace the key');
   await expect(colleague.page.getByText('The directory lists a key')).toBeVisible();
+  await expect(owner.dialog).toContainText('The key has been replaced');
   await owner.page.goto('/console/');
   await expect(guest.send(oldLink)).rejects.toMatchObject({ code: 'request_withdrawn' });
   await guest.send(await owner.link(), { ...RECORD, surname: 'LATER' });

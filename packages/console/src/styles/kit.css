@@ -73,6 +73,7 @@
   font-size: 0.9375rem;
   font-weight: 600;
   line-height: 1.2;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

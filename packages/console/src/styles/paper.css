@@ -24,11 +24,11 @@
   background: #fff;
   line-height: 1.3;
 }
-.sheet .in-en {
+.sheet [lang='en'] {
   color: #475569;
   font-weight: 400;
 }
-.sheet :is(h3, th, li, p) > :is(.in-fr, .in-en) {
+.sheet :is(h3, th, li, p) > [lang] {
   display: block;
 }
 .small-print {
@@ -46,7 +46,7 @@
   flex: none;
   font-size: 1.6em;
 }
-.police-head h3 .in-en {
+.police-head h3 [lang='en'] {
   font-size: 0.7em;
 }
 .police-head p {
@@ -121,7 +121,7 @@
 .poster h3 {
   font-size: 2.7em;
 }
-.poster h3 .in-en {
+.poster h3 [lang='en'] {
   font-size: 0.7em;
 }
 .poster .qr {
@@ -166,6 +166,9 @@
   .printout {
     display: block;
     font-size: 10.5pt;
+  }
+  .printout .poster {
+    font-size: 12pt;
   }
   .printout .sheet + .sheet {
     break-before: page;

@@ -55,7 +55,7 @@
   border-block-end: 1px solid var(--border);
 }
 .inbox-head > * {
-  flex: 1 1 15rem;
+  flex: 1 1 14rem;
 }
 .search {
   position: relative;
@@ -159,7 +159,7 @@
   inset-inline-end: 0.375rem;
 }
 .record-panel .record-head {
-  padding-inline-end: 2.25rem;
+  padding-inline-end: 2rem;
 }
 
 .dialog > .kiosk {
@@ -185,7 +185,7 @@
 .kiosk span[lang] {
   display: block;
 }
-.kiosk .in-en {
+.kiosk [lang='en'] {
   margin-block-start: 0.375rem;
   color: var(--muted);
   font-weight: 400;
@@ -196,10 +196,17 @@
   .reception[data-record-open='true'] > :is(.request, .standing, .inbox) {
     display: none;
   }
+  .request-terms .caption:first-child {
+    display: none;
+  }
   .record-panel {
     grid-row: 1 / -1;
   }
   .request > .actions .button {
+    flex: 1 1 7rem;
+    flex-direction: column;
+    gap: 0.25rem;
+    padding-block: 0.5rem;
     padding-inline: 0.5rem;
     font-size: 0.875rem;
   }

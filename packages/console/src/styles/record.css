@@ -11,14 +11,16 @@
   gap: 0.5rem 1rem;
 }
 .record-head > div {
-  flex: 1 1 11rem;
+  flex: 1 1 8rem;
 }
 .record-head h2 {
   font-size: 1.25rem;
 }
-.record-head .badge {
-  margin-inline-end: 0.25rem;
-  vertical-align: middle;
+.record-head .muted {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.25rem 0.5rem;
 }
 .record-code {
   display: flex;

@@ -48,7 +48,7 @@ main > .side {
   min-block-size: 38rem;
   max-block-size: 54rem;
   border: 0.625rem solid light-dark(#0f172a, #475569);
-  border-radius: 2.5rem;
+  border-radius: 2rem;
   box-shadow: var(--shadow);
 }
 .desk-column {

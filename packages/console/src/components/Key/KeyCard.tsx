@@ -1,9 +1,9 @@
+import { isTransient } from '@identity-check/common';
 import { useMutation } from '@tanstack/react-query';
 import { KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../hooks/platform/useToast';
 import { useDesk, useStanding } from '../../hooks/session/useDesk';
 import { useReloadBusiness } from '../../hooks/session/useDeskQuery';
 import { vault } from '../../provider/key/browser-vault';
@@ -12,26 +12,39 @@ import { newRecoveryCode } from '../../provider/key/recovery-code';
 import { deskApi } from '../../provider/session/session';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+import { StateView } from '../ui/StateView';
 import { NewRecoveryCode } from './NewRecoveryCode';
 
 function ReplaceKey({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { business } = useDesk();
+  const { business, key } = useDesk();
   const reload = useReloadBusiness();
   const [code] = useState(newRecoveryCode);
+  const [keyBefore] = useState(key.publicKey);
   const replace = useMutation({
     mutationFn: () => replaceKey(vault, deskApi, business.id, code),
-    async onSuccess() {
-      await reload();
-      onClose();
-      showToast(t('key.replaced'));
-    },
+    onSuccess: reload,
     onError: () => void reload(),
   });
+  // The directory decides, not the reply, which can be lost after the key has changed.
+  const replaced = !replace.isIdle && key.publicKey !== keyBefore;
   return (
     <Dialog title={t('key.replace')} onClose={onClose}>
-      <p className="muted">{t('key.replaceEffects')}</p>
-      <NewRecoveryCode code={code} confirmLabel={t('key.replace')} action={replace} />
+      {replaced ? (
+        <StateView
+          icon={KeyRound}
+          tone="success"
+          title={t('key.replaced')}
+          text={t('key.replacedNext')}
+        />
+      ) : (
+        <>
+          <p className="muted">{t('key.replaceEffects')}</p>
+          {isTransient(replace.error) && <Notice tone="warning">{t('key.unconfirmed')}</Notice>}
+          <NewRecoveryCode code={code} confirmLabel={t('key.replace')} action={replace} />
+        </>
+      )}
     </Dialog>
   );
 }

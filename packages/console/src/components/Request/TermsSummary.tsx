@@ -8,6 +8,7 @@ export function TermsSummary({ terms }: { terms: Terms }): ReactNode {
   const { t } = useTranslation();
   return (
     <div className="stack tight">
+      <p className="caption">{t('request.asked')}</p>
       <p className="chips">
         {(['name', ...terms.fields] as const).map((field) => (
           <Badge key={field} tone="info">

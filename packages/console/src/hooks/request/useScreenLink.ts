@@ -26,7 +26,7 @@ export function useScreenLink(terms: Terms): { link: string | null; failure: unk
       return { ...(await deskApi(deskRoutes.createRequest, { body })), ...terms };
     },
     staleTime: Infinity,
-    gcTime: 0,
+    gcTime: RENEWAL_MS,
     refetchInterval: ({ state }) => state.status === 'error' && 5000,
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === subject ? last : undefined),
   });

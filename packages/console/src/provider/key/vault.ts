@@ -35,7 +35,10 @@ export function createVault(shelf: Shelf): Vault {
       const sealed = await sealKeyring(ring, wrappingKey);
       await shelf.prepend(businessId, { version: 1, wrappingKey, sealed });
       const stored = await read(businessId);
-      if (!stored?.keys.includes(ring.keys[0])) throw new Error('The key was not stored.');
+      const held = stored ? [...stored.keys, ...stored.proposed] : [];
+      if (![...ring.keys, ...ring.proposed].every((key) => held.includes(key))) {
+        throw new Error('The key was not stored.');
+      }
     },
   };
 }
