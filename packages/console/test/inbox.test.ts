@@ -57,6 +57,7 @@ function desk(count: number) {
   const inbox = createInbox({
     api,
     now: () => world.now,
+    breathe: () => Promise.resolve(),
     open: (share) => Promise.resolve((world.opens++, opened(share))),
   });
   const answer = (at = 0, error?: Error) => (replies.splice(at, 1)[0]?.(error), settle());

@@ -2,6 +2,7 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { clock, listen } from '../../provider/api/connection';
+import { nextTask } from '../../provider/inbox/next-task';
 import { createInbox, type Inbox } from '../../provider/inbox/inbox';
 import type { DeskKey } from '../../provider/key/desk-key';
 import { createReader } from '../../provider/record/opened-share';
@@ -39,7 +40,13 @@ export function useLiveInbox(
   const client = useQueryClient();
   const reloadBusiness = useReloadBusiness();
   const inbox = useMemo(
-    () => createInbox({ api: deskApi, now: clock.now, open: createReader(businessId, keys) }),
+    () =>
+      createInbox({
+        api: deskApi,
+        now: clock.now,
+        breathe: nextTask,
+        open: createReader(businessId, keys),
+      }),
     [businessId, keys],
   );
   const [live, setLive] = useState(false);

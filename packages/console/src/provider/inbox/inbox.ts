@@ -6,7 +6,6 @@ import {
   shareRoutes,
   toInstant,
   type Api,
-  type InboxItem,
   type SealedShare,
   type ServerEvent,
 } from '@identity-check/common';
@@ -18,7 +17,7 @@ import { createEntries, type InboxEntry } from './entries';
 /** A screenful, so that the first rows take as long with 5,000 records as with 50. */
 const FIRST_PAGE_SIZE = 20;
 /** Few enough that a pushed record or a keystroke never waits long behind them. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
 
 export interface InboxState {
   entries: InboxEntry[];
@@ -45,23 +44,19 @@ export interface Inbox extends Observable<InboxState> {
 interface InboxOptions {
   api: Api;
   now: () => number;
+  /** Resolves once the browser has had a turn at input, pushes and painting. */
+  breathe: () => Promise<void>;
   open: (share: SealedShare) => Promise<OpenedShare>;
 }
 
 /** A business's live records, decrypted and held in memory only. */
-export function createInbox({ api, now, open }: InboxOptions): Inbox {
+export function createInbox({ api, now, breathe, open }: InboxOptions): Inbox {
   const entries = createEntries(open);
   const state = createCell<InboxState>({ entries: [], complete: false, failed: false });
   let latestWalk = 0;
 
   const publish = (change?: Partial<InboxState>) =>
     state.set({ ...state.get(), ...change, entries: entries.list(now()) });
-
-  async function take(items: InboxItem[], askedAt: number) {
-    const anyNew = items.some((item) => !entries.has(item.id));
-    await Promise.all(items.map((item) => entries.take(item, askedAt)));
-    if (anyNew) publish();
-  }
 
   /** Gives way to a later walk, but only after showing a batch of what it has fetched. */
   async function walk(startedAt: number) {
@@ -72,9 +67,14 @@ export function createInbox({ api, now, open }: InboxOptions): Inbox {
       const limit = cursor ? MAX_PAGE_SIZE : FIRST_PAGE_SIZE;
       const { items, next } = await api(deskRoutes.listInbox, { query: { cursor, limit } });
       for (let at = 0; at < items.length; at += BATCH_SIZE) {
-        await take(items.slice(at, at + BATCH_SIZE), askedAt);
-        if (latestWalk !== startedAt) return;
+        await Promise.all(
+          items.slice(at, at + BATCH_SIZE).map((one) => entries.take(one, askedAt)),
+        );
+        if (latestWalk !== startedAt) return publish();
+        if (cursor) await breathe();
       }
+      publish();
+      await breathe();
       items.forEach((item) => listed.add(item.id));
       cursor = next ?? undefined;
     } while (cursor);
@@ -87,7 +87,8 @@ export function createInbox({ api, now, open }: InboxOptions): Inbox {
 
   async function fetchOne(id: string) {
     const askedAt = entries.moment();
-    await take([await api(deskRoutes.getInboxItem, { params: { id } })], askedAt);
+    await entries.take(await api(deskRoutes.getInboxItem, { params: { id } }), askedAt);
+    publish();
   }
 
   function mark(id: string, marks: Parameters<typeof entries.mark>[1]) {
