@@ -7,7 +7,7 @@ import type { IdentityDocument } from './types';
 /** "Passport, Sweden": it names neither the holder nor the number. */
 export const documentTitle = ({ kind, issuingCountry }: IdentityDocument): string =>
   i18n.t('documents.named', {
-    kind: i18n.t(`documents.kinds.${kind}`),
+    kind: i18n.t(`setup.kinds.${kind}`),
     country: formatsFor(currentLanguage()).nationality(issuingCountry),
   });
 
