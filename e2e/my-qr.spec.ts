@@ -143,6 +143,10 @@ test('desk: a handheld scanner types a wallet pass from anywhere, and a wrong co
   await addPass(guest, secret);
   await desk.page.getByRole('searchbox').focus();
   await desk.page.keyboard.type(`${writePassBarcode(secret)}\n`);
+  const { id } = (await guest.nextAsk()).terms;
+  await guest.api(routes.declineAsk, { params: { id }, body: { reason: 'declined' } });
+  await expect(desk.dialog).toContainText('The guest declined');
+  await desk.page.keyboard.type(`${writePassBarcode(secret)}\n`);
   const ask = await guest.nextAsk();
   expect(await verifyAsk(await passAskKey(secret), ask.terms, ask.mac)).toBe(true);
   await guest.answer(ask);

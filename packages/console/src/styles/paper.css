@@ -125,6 +125,7 @@
   font-size: 0.7em;
 }
 .poster .qr {
+  min-block-size: 0;
   inline-size: 29em;
 }
 .poster ol {
@@ -168,6 +169,7 @@
     font-size: 10.5pt;
   }
   .printout .poster {
+    block-size: 262mm;
     font-size: 12pt;
   }
   .printout .sheet + .sheet {

@@ -50,11 +50,7 @@ export function ScanDialog({ code, onCode, onAnswer, onClose }: ScanDialogProps)
   const [terms] = useTerms();
   return (
     <Dialog title={t(code ? 'scan.request' : 'scan.title')} onClose={onClose}>
-      {code ? (
-        <PendingAsk key={code.secret} code={code} onAnswer={onAnswer} />
-      ) : (
-        <Scanner onCode={onCode} />
-      )}
+      {code ? <PendingAsk code={code} onAnswer={onAnswer} /> : <Scanner onCode={onCode} />}
       <TermsSummary terms={terms} />
       {code && (
         <Button icon={ScanLine} onClick={() => onCode(null)}>

@@ -13,6 +13,7 @@ import { StateView } from '../../components/ui/StateView';
 import { useHandheldScanner } from '../../hooks/ask/useHandheldScanner';
 import { useHandedOverCode } from '../../hooks/ask/useHandedOverCode';
 import { useObserved } from '../../hooks/platform/useObserved';
+import { showToast } from '../../hooks/platform/useToast';
 import { useDesk, useStanding } from '../../hooks/session/useDesk';
 import type { ScannedCode } from '../../provider/scanner/scanned-code';
 
@@ -23,13 +24,15 @@ export function ReceptionPage(): ReactNode {
   const state = useObserved(useDesk().inbox);
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [scan, setScan] = useState<{ code: ScannedCode | null } | null>(null);
+  const [scan, setScan] = useState<{ code: ScannedCode | null; key?: string } | null>(null);
   const opener = useRef<Element>(null);
 
   const askHolderOf = (code: ScannedCode | null) => {
     // A handheld scanner types into whatever has the focus.
     setQuery('');
-    setScan({ code });
+    if (standing !== 'open') return showToast(t(`standing.${standing}.title`), 'danger');
+    // A My QR code works once, so a second scan of it changes nothing. A pass asks again.
+    setScan({ code, key: code?.via === 'pass' ? crypto.randomUUID() : code?.secret });
   };
   useHandheldScanner(askHolderOf);
   useHandedOverCode(askHolderOf);
@@ -78,6 +81,7 @@ export function ReceptionPage(): ReactNode {
       )}
       {scan && standing === 'open' && (
         <ScanDialog
+          key={scan.key}
           code={scan.code}
           onCode={askHolderOf}
           onAnswer={open}

@@ -3,7 +3,7 @@ const KEY = 'identity-check/handed-over-code';
 /** Opens the console in this tab with a My QR link, so that it asks under the verified name. */
 export function handOverToDesk(link: string): void {
   sessionStorage.setItem(KEY, link);
-  location.replace('/console/');
+  location.assign('/console/');
 }
 
 /** The link that the My QR page handed over, once. */
