@@ -6,7 +6,6 @@ import type { FastifyInstance } from 'fastify';
 
 import { createAuthenticator } from './auth/sessions';
 import { createBackground } from './background';
-import { batched } from './batched';
 import { claimDatabase } from './database/claim';
 import { openDatabase, type Database } from './database/database';
 import { createBus } from './events/bus';
@@ -18,7 +17,7 @@ import { createMailer } from './mail/mailer';
 import { registerRoutes } from './routes';
 import type { Services } from './services';
 import { readSettings, type Environment, type Settings } from './settings';
-import { sweep } from './sweep';
+import { createSweep } from './sweep';
 import { readWalletSettings } from './wallet';
 import { serveAssociations } from './web/associations';
 import { servePages } from './web/pages';
@@ -101,15 +100,15 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   );
 
   const stopping = new AbortController();
-  const sweepNow = batched<null, void>(() => sweep(services, stopping.signal));
-  const sweeps = setInterval(() => background.add(sweepNow(null)), MINUTE_MS);
-  background.add(sweepNow(null));
+  const sweep = createSweep(services, stopping.signal);
+  const sweeps = setInterval(() => background.add(sweep()), MINUTE_MS);
+  background.add(sweep());
 
   return {
     url: services.origin(),
     port,
     services,
-    sweep: () => sweepNow(null),
+    sweep,
     settled: background.settled,
     async close() {
       stopping.abort();

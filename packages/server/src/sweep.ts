@@ -1,18 +1,22 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { HISTORY_MS } from '@identity-check/common';
+import { HISTORY_MS, HOUR_MS } from '@identity-check/common';
 import { sql } from 'kysely';
 
 import { KEPT_PAST_EXPIRY_MS } from './asks/make-ask';
+import { batched } from './batched';
 import type { Db, Tables } from './database/tables';
 import type { Services } from './services';
-import { announceShare, NEWS_COLUMNS, PURGED } from './shares/rows';
+import { announceShare, NEWS_COLUMNS, PURGED, UNPURGED } from './shares/rows';
 
 export const SWEEP_BATCH = 500;
+/** A share is refused once it is due, but by a clock that may be behind this instance's. */
+const OVERLAP_MS = HOUR_MS;
 
 /** Rows go once `column` is `keptMs` in the past. */
 const LIFETIMES: { table: keyof Tables; key: string[]; column: string; keptMs: number }[] = [
-  { table: 'shares', key: ['id', 'user_id'], column: 'purged_at', keptMs: HISTORY_MS },
+  { table: 'shares', key: ['id', 'user_id'], column: 'delete_at', keptMs: HISTORY_MS },
+  { table: 'shares', key: ['id', 'user_id'], column: 'revoked_at', keptMs: HISTORY_MS },
   { table: 'alerts', key: ['id'], column: 'created_at', keptMs: HISTORY_MS },
   { table: 'requests', key: ['id'], column: 'expires_at', keptMs: KEPT_PAST_EXPIRY_MS },
   { table: 'asks', key: ['id'], column: 'expires_at', keptMs: KEPT_PAST_EXPIRY_MS },
@@ -22,27 +26,6 @@ const LIFETIMES: { table: keyof Tables; key: string[]; column: string; keptMs: n
   { table: 'invitations', key: ['id'], column: 'expires_at', keptMs: 0 },
   { table: 'email_codes', key: ['user_id'], column: 'expires_at', keptMs: 0 },
 ];
-
-/** Purges one batch of the shares that are due, and says how many. */
-export async function expireBatch({ db, bus, now, erase }: Services): Promise<number> {
-  const due = db
-    .selectFrom('shares')
-    .select('id')
-    .where('purged_at', 'is', null)
-    .where('delete_at', '<=', now())
-    .orderBy('delete_at')
-    .limit(SWEEP_BATCH);
-  const expired = await db
-    .updateTable('shares')
-    .set((eb) => ({ ...PURGED, status: 'expired', purged_at: eb.ref('delete_at') }))
-    .where('id', 'in', due)
-    // The same as `purged_at is null`, in words that can't lead a planner to a partial index.
-    .where('status', 'in', ['delivered', 'read'])
-    .returning(NEWS_COLUMNS)
-    .execute();
-  await Promise.all([erase(), ...expired.map((share) => announceShare(bus, share))]);
-  return expired.length;
-}
 
 async function deleteBatch(db: Db, lifetime: (typeof LIFETIMES)[number], now: number) {
   const table = sql.table(lifetime.table);
@@ -55,13 +38,52 @@ async function deleteBatch(db: Db, lifetime: (typeof LIFETIMES)[number], now: nu
   return Number(numAffectedRows);
 }
 
-/** Purges and deletes all that is due, a batch at a time. Several instances may run it at once. */
-export async function sweep(services: Services, signal: AbortSignal): Promise<void> {
-  const steps = [
-    () => expireBatch(services),
-    ...LIFETIMES.map((lifetime) => () => deleteBatch(services.db, lifetime, services.now())),
-  ];
-  for (const step of steps) {
-    while (!signal.aborted && (await step()) === SWEEP_BATCH) await setImmediate();
-  }
+/**
+ * Purges a batch of the shares that fell due from `since` on. Gives where the next batch starts, or
+ * null if none is left.
+ */
+export async function expireBatch(services: Services, since: number): Promise<number | null> {
+  const { db, bus, erase } = services;
+  const now = services.now();
+  const last = await db
+    .selectFrom('shares')
+    .select('delete_at')
+    .where('delete_at', '>=', since)
+    .where('delete_at', '<=', now)
+    .orderBy('delete_at')
+    .limit(1)
+    .offset(SWEEP_BATCH - 1)
+    .executeTakeFirst();
+  const expired = await db
+    .updateTable('shares')
+    .set({ ...PURGED, status: 'expired' })
+    .where('delete_at', '>=', since)
+    .where('delete_at', '<=', last?.delete_at ?? now)
+    .where(...UNPURGED)
+    .returning(NEWS_COLUMNS)
+    .execute();
+  await Promise.all([erase(), ...expired.map((share) => announceShare(bus, share))]);
+  return last ? last.delete_at + 1 : null;
+}
+
+/**
+ * Gives the function that purges and deletes all that is due, a batch at a time. Its first run
+ * looks at every share that is past its date. Several instances may run it at once.
+ */
+export function createSweep(services: Services, signal: AbortSignal): () => Promise<void> {
+  const { db, now, erase } = services;
+  let sweptTo = 0;
+  const sweep = batched<null, void>(async () => {
+    const startedAt = now();
+    let since: number | null = Math.min(sweptTo, startedAt) - OVERLAP_MS;
+    while (since !== null && !signal.aborted) since = await expireBatch(services, since);
+    sweptTo = startedAt;
+    for (const lifetime of LIFETIMES) {
+      while (!signal.aborted && (await deleteBatch(db, lifetime, now())) === SWEEP_BATCH) {
+        await setImmediate();
+      }
+    }
+    await erase();
+  });
+  return () => sweep(null);
 }

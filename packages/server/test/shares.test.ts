@@ -90,6 +90,34 @@ onBothDatabases("a share's life", (kind) => {
     assert.equal((await night(routes.markRead, at(share))).status, 'expired');
   });
 
+  test('a sweep works through more than one batch, and forgets a revoked share after 30 days', async () => {
+    const { traveller, target } = await scene({ retentionDays: 90 });
+    const { db } = world.server.services;
+    const { id } = await send(traveller, target, world.now);
+    const row = await db
+      .selectFrom('shares')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const due = (_: unknown, index: number) => ({
+      ...row,
+      id: randomUUID(),
+      delete_at: world.now + 1 + (index % 400),
+    });
+    await db
+      .insertInto('shares')
+      .values(Array.from({ length: 1200 }, due))
+      .execute();
+    const own = db.selectFrom('shares').select('id').where('user_id', '=', row.user_id);
+    world.now += DAY_MS;
+    await world.server.sweep();
+    assert.deepEqual(await own.where('ciphertext', 'is not', null).execute(), [{ id }]);
+    await traveller.api(routes.revokeShare, at({ id }));
+    world.now += 30 * DAY_MS;
+    await world.server.sweep();
+    assert.deepEqual(await own.execute(), []);
+  });
+
   test('a replay gives the present status, whatever became of the request', async () => {
     const { traveller, desk, target, statuses } = await scene();
     const body = await seal(target, world.now);

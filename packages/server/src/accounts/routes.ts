@@ -5,7 +5,7 @@ import { routes } from '@identity-check/common';
 import { askerOf } from '../asks/rows';
 import { OK, type Register } from '../http/register';
 import type { Services } from '../services';
-import { announceShare } from '../shares/rows';
+import { announceShare, UNPURGED } from '../shares/rows';
 import { exportAccount } from './export';
 import { readUser } from './users';
 
@@ -35,7 +35,7 @@ export function accountRoutes(services: Services, on: Register): void {
       const live = await trx
         .deleteFrom('shares')
         .where('user_id', '=', userId)
-        .where('purged_at', 'is', null)
+        .where(...UNPURGED)
         .returning(['id', 'user_id', 'business_id', 'request_id'])
         .execute();
       const asks = await trx

@@ -94,7 +94,7 @@ export interface ShareRow {
   city: string | null;
   /** Of the whole upload, to tell a retry from other bytes even after the purge. */
   digest: string | null;
-  purged_at: number | null;
+  revoked_at: number | null;
   wrapped_key: string | null;
   ciphertext: string | null;
 }

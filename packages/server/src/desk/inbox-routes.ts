@@ -5,7 +5,7 @@ import type { ShareRow } from '../database/tables';
 import { notFound } from '../http/errors';
 import { OK, type Register } from '../http/register';
 import type { Services } from '../services';
-import { toEnvelope } from '../shares/rows';
+import { toEnvelope, UNPURGED } from '../shares/rows';
 
 function toItem(row: ShareRow, now: number): InboxItem | null {
   const envelope = toEnvelope(row, now);
@@ -19,7 +19,7 @@ export function inboxRoutes({ db, bus, now }: Services, on: Register): void {
       .selectFrom('shares')
       .selectAll()
       .where('business_id', '=', businessId)
-      .where('purged_at', 'is', null)
+      .where(...UNPURGED)
       .where('delete_at', '>', now());
 
   on(routes.listInbox, async ({ caller, query }) => {
@@ -39,7 +39,7 @@ export function inboxRoutes({ db, bus, now }: Services, on: Register): void {
       .set({ handled: handled ? 1 : 0 })
       .where('id', '=', id)
       .where('business_id', '=', caller.businessId)
-      .where('purged_at', 'is', null)
+      .where(...UNPURGED)
       .executeTakeFirstOrThrow();
     if (!numUpdatedRows) notFound();
     await bus.publish([caller.businessId], { type: 'handled', id, handled });

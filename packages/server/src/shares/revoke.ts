@@ -27,14 +27,14 @@ export async function revokeShare(
       status: 'revoked',
       handled: 0,
       business_name: '',
-      purged_at: time,
+      revoked_at: time,
     })
     .onConflict((conflict) =>
       conflict.columns(['id', 'user_id']).doUpdateSet({
         ...PURGED,
-        status: sql`case when shares.purged_at is not null then shares.status
+        status: sql`case when shares.ciphertext is null then shares.status
           when shares.delete_at <= ${time} then 'expired' else 'revoked' end`,
-        purged_at: sql`coalesce(shares.purged_at, ${time})`,
+        revoked_at: sql`coalesce(shares.revoked_at, ${time})`,
       }),
     )
     .returning([...NEWS_COLUMNS, 'digest'])

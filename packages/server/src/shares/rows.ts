@@ -1,4 +1,5 @@
 import {
+  isFinal,
   toInstant,
   type Field,
   type SealedShare,
@@ -19,7 +20,6 @@ export const SUMMARY_COLUMNS = [
   'sent_at',
   'delete_at',
   'status',
-  'purged_at',
   'business_name',
   'city',
 ] as const;
@@ -28,12 +28,15 @@ type SummaryRow = Pick<ShareRow, (typeof SUMMARY_COLUMNS)[number]>;
 export const NEWS_COLUMNS = ['id', 'user_id', 'business_id', 'request_id', 'status'] as const;
 export type ShareNews = Pick<ShareRow, (typeof NEWS_COLUMNS)[number]>;
 
+/** The `where` of the shares that still have their ciphertext. */
+export const UNPURGED = ['status', 'in', ['delivered', 'read']] as const;
+
 /** What a purge does to a row. */
 export const PURGED = { ciphertext: null, wrapped_key: null } as const;
 
 /** A share is expired from `deleteAt` on, whether or not the sweep has run. */
 export const statusOf = (row: SummaryRow, now: number): StoredStatus =>
-  row.purged_at === null && row.delete_at <= now ? 'expired' : row.status;
+  !isFinal(row.status) && row.delete_at <= now ? 'expired' : row.status;
 
 const toMeta = (row: SummaryRow): ShareMeta => ({
   id: row.id,

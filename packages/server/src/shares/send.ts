@@ -30,7 +30,7 @@ function toUpload(userId: string, share: SealedShare): Upload {
     status: 'delivered',
     handled: 0,
     digest: digestOf([...header, wrappedKey, ciphertext]),
-    purged_at: null,
+    revoked_at: null,
     wrapped_key: wrappedKey,
     ciphertext,
   };

@@ -5,6 +5,7 @@ import type { DatabaseKind } from '../database';
 function statements(kind: DatabaseKind): string[] {
   const id = kind === 'postgres' ? 'uuid' : 'text';
   const to = (table: string) => `references ${table} (id) on delete cascade`;
+  const roomToUpdate = kind === 'postgres' ? 'with (fillfactor = 80)' : '';
   return [
     `create table users (
       id ${id} primary key, locale text not null, email text, email_confirmed integer not null,
@@ -61,17 +62,19 @@ function statements(kind: DatabaseKind): string[] {
     `create index sessions_member on sessions (member_id)`,
     `create index sessions_ask on sessions (ask_id)`,
 
+    // No index depends on what an expiry changes, so a sweep rewrites its rows in place and
+    // costs the same however large the table is.
     `create table shares (
       id ${id} not null, user_id ${id} not null ${to('users')}, business_id ${id} not null,
       request_id ${id} not null, fields text not null, sent_at bigint not null,
       delete_at bigint not null, status text not null, handled integer not null,
-      business_name text not null, city text, digest text, purged_at bigint, wrapped_key text,
-      ciphertext text, primary key (id, user_id))`,
+      business_name text not null, city text, digest text, revoked_at bigint, wrapped_key text,
+      ciphertext text, primary key (id, user_id)) ${roomToUpdate}`,
     `create unique index shares_id on shares (id) where digest is not null`,
     `create index shares_user on shares (user_id, sent_at, id)`,
-    `create index shares_inbox on shares (business_id, sent_at, id) where purged_at is null`,
-    `create index shares_due on shares (delete_at) where purged_at is null`,
-    `create index shares_purged on shares (purged_at) where purged_at is not null`,
+    `create index shares_inbox on shares (business_id, sent_at, id, delete_at)`,
+    `create index shares_due on shares (delete_at)`,
+    `create index shares_revoked on shares (revoked_at) where revoked_at is not null`,
 
     `create table alerts (
       id ${id} primary key, user_id ${id} not null ${to('users')}, cause text not null,
