@@ -31,8 +31,10 @@ const WEB_ROOT = process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist', imp
 
 // The server imports JSON as a bundler allows, which Playwright's own loader does not.
 let loading: Promise<typeof Demo> | undefined;
-const loadServer = () =>
-  (loading ??= tsImport('../../packages/server/src/demo/start-demo.ts', import.meta.url));
+const loadServer = (): Promise<typeof Demo> =>
+  (loading ??= tsImport('../../packages/server/src/demo/start-demo.ts', import.meta.url) as Promise<
+    typeof Demo
+  >);
 
 /** A traveller with no screens: the real account, envelope and routes, driven from the test. */
 async function scriptedGuest(server: Server) {

@@ -72,7 +72,7 @@ void test('a failed read is not "no key", and replaces nothing', async () => {
   const before = disk.entries;
   disk.failsToRead = true;
   await assert.rejects(loadDeskKey(vault, { id, ...listed }), { code: 'key_unreadable' });
-  await assert.rejects(replaceKey(vault, assert.fail as Api, id, 'X'), { code: 'key_unreadable' });
+  await assert.rejects(replaceKey(vault, assert.fail, id, 'X'), { code: 'key_unreadable' });
   assert.equal(disk.entries, before);
   disk.failsToRead = false;
   assert.deepEqual((await loadDeskKey(vault, { id, ...listed }))?.keys, [key]);
@@ -101,7 +101,7 @@ void test('a write that is silently lost is reported, and no replacement is sent
   });
   const { disk, vault } = await enrolled();
   disk.losesWrites = true;
-  await assert.rejects(replaceKey(vault, assert.fail as Api, id, 'X'), { code: 'key_not_stored' });
+  await assert.rejects(replaceKey(vault, assert.fail, id, 'X'), { code: 'key_not_stored' });
 });
 
 void test('an interrupted replacement loses no key, whether or not it reached the server', async () => {
