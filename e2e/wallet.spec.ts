@@ -33,6 +33,7 @@ test('acceptance 12: the pass is added, and scanning it at the desk opens a pend
   await expectAccessible(phone.page);
 
   await desk.scan(barcode);
+  await expect(desk.dialog.getByText('Waiting for the guest')).toBeVisible();
   await expect(phone.heading('Check in')).toBeVisible();
   await expect(phone.text('Hôtel des Tilleuls')).toBeVisible();
   await expect(desk.rows).toHaveCount(0);
@@ -61,7 +62,7 @@ test('a replacement whose reply is lost is finished, and only the new pass works
   expect(replacement).not.toBe(old);
 
   await desk.scan(old);
-  await expect(desk.dialog.getByRole('alert')).toBeVisible();
+  await expect(desk.dialog.getByText('no longer works')).toBeVisible();
   await desk.page.reload();
   await desk.scan(replacement);
   await expect(phone.heading('Check in')).toBeVisible();

@@ -47,7 +47,9 @@ export function MaskSurface({ masks, selected, select, put }: Masks): ReactEleme
     select(id);
   }
 
-  const drag = Gesture.Pan().withTestId('mask-drag').runOnJS(true).minDistance(2).maxPointers(1);
+  const drag = Gesture.Pan().runOnJS(true).minDistance(2).maxPointers(1);
+  // eslint-disable-next-line react-hooks/refs -- the gesture calls these on a touch, not in a render
+  drag.onBegin(take).onUpdate(follow).onEnd(release);
   const outlineStyle = useAnimatedStyle(() => {
     const rect = outline.value;
     return {
@@ -62,7 +64,7 @@ export function MaskSurface({ masks, selected, select, put }: Masks): ReactEleme
   }, [outline, size]);
 
   return (
-    <GestureDetector gesture={drag.onBegin(take).onUpdate(follow).onEnd(release)}>
+    <GestureDetector gesture={drag}>
       <View
         collapsable={false}
         style={styles.surface}
