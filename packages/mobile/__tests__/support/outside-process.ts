@@ -26,7 +26,6 @@ async function open() {
   return {
     details: async () => ({ port: server.port, link: hotel.link }),
     createPasskey: (options: PasskeyOptions) => passkeys.create(options),
-    signWithPasskey: (options: PasskeyOptions) => passkeys.get(options),
     async openInbox() {
       const inbox = await deskApi(routes.listInbox, { query: {} });
       return Promise.all(inbox.items.map((item) => openShare(item, fromBase64(desk.privateKey))));
