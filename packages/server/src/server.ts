@@ -58,6 +58,7 @@ async function listen(options: ServerOptions, settings: Settings, database: Data
   const services: Services = {
     settings,
     db: database.db,
+    bulk: database.bulk,
     bus: createBus(database.channel),
     limits: createRateLimits(settings.RATE_LIMIT_PER_MINUTE, now),
     mailer: createMailer(settings),

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { Bulk } from './database/database';
 import type { Db } from './database/tables';
 import type { Bus } from './events/bus';
 import type { RateLimits } from './http/rate-limits';
@@ -11,6 +12,7 @@ import type { WalletSettings } from './wallet';
 export interface Services {
   settings: Settings;
   db: Db;
+  bulk: Bulk;
   bus: Bus;
   limits: RateLimits;
   /** Null when no SMTP server is set. */

@@ -10,7 +10,9 @@ const WINDOW_MS = 10 * MINUTE_MS;
 const USUAL_SENDS = 3;
 
 const isBurst = (times: number[]) =>
-  times.some((time, at) => (times[at + USUAL_SENDS] ?? Infinity) - time <= WINDOW_MS);
+  times
+    .sort((a, b) => a - b)
+    .some((time, at) => (times[at + USUAL_SENDS] ?? Infinity) - time <= WINDOW_MS);
 
 const isNear = (column: string) =>
   sql<boolean>`${sql.ref(column)} between fresh.sent_at - ${sql.lit(WINDOW_MS)}
@@ -22,35 +24,29 @@ const isNear = (column: string) =>
  */
 export async function flagManySends({ db, bus, now }: Services, shares: ShareRow[]): Promise<void> {
   const ids = shares.map(({ id }) => id);
-  const nearby = await db
+  const sendsNearby = sql<string | null>`(
+    select case when count(*) > ${sql.lit(USUAL_SENDS)}
+      then string_agg(cast(other.sent_at as text), ',') end
+    from shares as other
+    where other.user_id = fresh.user_id and other.digest is not null and ${isNear('other.sent_at')})`;
+  const alreadyFlagged = sql<boolean>`exists (
+    select 1 from alerts
+    where alerts.user_id = fresh.user_id and cause = 'many_sends' and ${isNear('event_at')})`;
+  const unflagged = await db
     .selectFrom('shares as fresh')
-    .innerJoin('shares as other', 'other.user_id', 'fresh.user_id')
-    .select(['fresh.id', 'other.sent_at'])
-    .where('fresh.id', 'in', ids)
-    .where('fresh.digest', 'is not', null)
-    .where('other.digest', 'is not', null)
-    .where(isNear('other.sent_at'))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('alerts')
-            .select('alerts.id')
-            .whereRef('alerts.user_id', '=', 'fresh.user_id')
-            .where('cause', '=', 'many_sends')
-            .where(isNear('alerts.event_at')),
-        ),
-      ),
-    )
-    .orderBy('other.sent_at')
+    .select(['user_id', 'sent_at', sendsNearby.as('times')])
+    .where('id', 'in', ids)
+    .where('digest', 'is not', null)
+    .where(({ not }) => not(alreadyFlagged))
     .execute();
 
   const bursts: { user_id: string; event_at: number }[] = [];
-  for (const { id, user_id, sent_at } of shares) {
-    const times = nearby.filter((row) => row.id === id).map((row) => row.sent_at);
+  for (const { user_id, sent_at, times } of unflagged) {
+    if (!times || !isBurst(times.split(',').map(Number))) continue;
     const isKnown = bursts.some(
       (burst) => burst.user_id === user_id && Math.abs(burst.event_at - sent_at) <= WINDOW_MS,
     );
-    if (!isKnown && isBurst(times)) bursts.push({ user_id, event_at: sent_at });
+    if (!isKnown) bursts.push({ user_id, event_at: sent_at });
   }
   if (bursts.length === 0) return;
 

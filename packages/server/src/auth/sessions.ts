@@ -51,19 +51,15 @@ export async function openSession(
 }
 
 /** Reads the database on every call, so that a removal holds at once on every instance. */
-export function createAuthenticator({ db, now }: Services): Authenticate {
-  const lookUp = batched(async (hashes: string[]) => {
-    const rows = await db
-      .selectFrom('sessions')
-      .leftJoin('members', 'members.id', 'sessions.member_id')
-      .select(['token_hash', 'user_id', 'member_id', 'ask_id', 'expires_at', 'business_id', 'role'])
-      .where('token_hash', 'in', hashes)
-      .execute();
-    return new Map(rows.map((row) => [row.token_hash, row]));
-  });
+export function createAuthenticator({ db, bulk, now }: Services): Authenticate {
+  const sessions = db
+    .selectFrom('sessions')
+    .leftJoin('members', 'members.id', 'sessions.member_id')
+    .select(['token_hash', 'user_id', 'member_id', 'ask_id', 'expires_at', 'business_id', 'role']);
+  const lookUp = batched(bulk.lookUp(sessions, 'token_hash'));
 
   return async (tokenHash) => {
-    const row = (await lookUp(tokenHash)).get(tokenHash);
+    const row = (await lookUp(tokenHash)).find(({ token_hash }) => token_hash === tokenHash);
     if (!row || row.expires_at <= now()) return null;
     const { user_id: userId, member_id: memberId, business_id: businessId, ask_id: askId } = row;
     const session = { tokenHash, expiresAt: row.expires_at };

@@ -1,7 +1,9 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
-import type { Db } from './tables';
+import type { Db, ShareRow } from './tables';
 
 export type DatabaseKind = 'sqlite' | 'postgres';
 
@@ -18,9 +20,21 @@ export interface Channel {
   listen(listener: ChannelListener): Promise<void>;
 }
 
+/** The statements that every send runs, in the form that each database is quickest with. */
+export interface Bulk {
+  /** Gives the function that runs `query`, which has no parameter, where `column` is among keys. */
+  lookUp<Schema, Table extends keyof Schema, Row>(
+    query: SelectQueryBuilder<Schema, Table, Row>,
+    column: string,
+  ): (keys: string[]) => Promise<Row[]>;
+  /** Stores, in order, the rows whose id is neither taken nor tombstoned. Gives their ids. */
+  insertShares(rows: ShareRow[]): Promise<{ id: string }[]>;
+}
+
 export interface Database {
   kind: DatabaseKind;
   db: Db;
+  bulk: Bulk;
   /** Null where there is only one instance. */
   channel: Channel | null;
   /** Resolves once what has been purged so far is out of the files that we can reach. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
@@ -59,9 +61,24 @@ export function openPostgres(connectionString: string): Database {
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   let stopListening: (() => Promise<void>) | undefined;
 
+  /** A statement of one parameter, which each connection plans once. */
+  function prepare<Row>(text: string) {
+    const name = randomUUID();
+    return async (value: unknown) =>
+      (await pool.query({ name, text, values: [value] })).rows as Row[];
+  }
+  const insertShares = prepare<{ id: string }>(`
+    insert into shares select * from json_populate_recordset(null::shares, $1)
+    on conflict do nothing returning id`);
+
   return {
     kind: 'postgres',
     db,
+    bulk: {
+      lookUp: (query, column) =>
+        prepare(query.where(sql<boolean>`${sql.ref(column)} = any($1)`).compile().sql),
+      insertShares: (rows) => insertShares(JSON.stringify(rows)),
+    },
     channel: {
       async send(text) {
         await sql`select pg_notify(${CHANNEL}, ${text})`.execute(db);

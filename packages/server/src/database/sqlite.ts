@@ -28,6 +28,16 @@ export function openSqlite(folder?: string): Database {
   return {
     kind: 'sqlite',
     db,
+    bulk: {
+      lookUp: (query, column) => (keys) => query.where(sql.ref(column), 'in', keys).execute(),
+      insertShares: (rows) =>
+        db
+          .insertInto('shares')
+          .values(rows)
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('id')
+          .execute(),
+    },
     channel: null,
     erase: () => truncateLog(null),
     close: () => db.destroy(),

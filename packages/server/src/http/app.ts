@@ -6,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import pino from 'pino';
 
 import type { Settings } from '../settings';
 import { VERSION } from '../version';
@@ -34,7 +35,8 @@ export async function createApp(
     reply.headers(fixedHeaders).header(SERVER_TIME_HEADER, now());
 
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, stream: logStream },
+    logger: { level: settings.LOG_LEVEL, stream: logStream ?? pino.destination({ sync: false }) },
+    childLoggerFactory: (logger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * REQUEST_TIMEOUT_MS,

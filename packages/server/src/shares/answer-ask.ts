@@ -5,7 +5,6 @@ import { announceAsk, OPEN_STATES, termsOf } from '../asks/rows';
 import { readBusiness } from '../directory/businesses';
 import type { Services } from '../services';
 import type { Outcome } from './answer-requests';
-import { insertShares } from './insert';
 import { isTooLate, refusalOf, tooLate, type Upload } from './rules';
 
 /** Stores the one share that an ask takes, from the traveller who was asked. */
@@ -44,7 +43,12 @@ export async function answerAsk({ db, bus, now }: Services, upload: Upload): Pro
       .where('state', 'in', OPEN_STATES)
       .executeTakeFirstOrThrow();
     if (!open.numUpdatedRows) return new ApiError('conflict', 'The ask is already answered.');
-    if ((await insertShares(trx, [row])).length === 0) return 'taken';
+    const { numInsertedOrUpdatedRows } = await trx
+      .insertInto('shares')
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirstOrThrow();
+    if (!numInsertedOrUpdatedRows) return 'taken';
     await thisAsk.set({ state: 'answered', share_id: row.id }).execute();
     if (ask.desk_hash) await befriendDesk(trx, { user_id, desk_hash: ask.desk_hash });
     return row;

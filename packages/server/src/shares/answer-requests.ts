@@ -1,32 +1,51 @@
 import type { ApiError } from '@identity-check/common';
 
+import { batched } from '../batched';
+import type { Bulk } from '../database/database';
 import type { ShareRow } from '../database/tables';
 import type { Services } from '../services';
-import { insertShares } from './insert';
 import { refusalOf, type Upload } from './rules';
 
 /** The stored row, a refusal, or `taken` if a share or a tombstone already has the id. */
 export type Outcome = ShareRow | ApiError | 'taken';
 
-/** Checks and stores many uploads in two statements. One that names no request has no outcome. */
-export async function answerRequests(
-  { db, now }: Services,
-  uploads: Upload[],
-): Promise<Map<Upload, Outcome>> {
-  const found = await db
+/** Gives back the rows that were stored. */
+async function store(bulk: Bulk, rows: ShareRow[]) {
+  // One row an id, in one order on every instance, so that two batches can't deadlock.
+  const distinct = [...new Map(rows.map((row) => [row.id, row])).values()];
+  distinct.sort((a, b) => (a.id < b.id ? -1 : 1));
+  const ids = new Set((await bulk.insertShares(distinct)).map(({ id }) => id));
+  return new Set(distinct.filter(({ id }) => ids.has(id)));
+}
+
+/**
+ * Gives the function that checks and stores an upload, or gives null if it names no reception
+ * request. Uploads that arrive together share one lookup and one commit.
+ */
+export function createRequestAnswerer({
+  db,
+  bulk,
+  now,
+}: Services): (upload: Upload) => Promise<Outcome | null> {
+  const requests = db
     .selectFrom('requests')
     .innerJoin('businesses', 'businesses.id', 'requests.business_id')
-    .selectAll('requests')
-    .select(['name', 'city', 'country_code', 'standing'])
-    .where('requests.id', 'in', [...new Set(uploads.map((upload) => upload.request_id))])
-    .execute();
-  const requests = new Map(found.map((request) => [request.id, request]));
+    .select(['requests.id', 'requests.created_at', 'expires_at', 'withdrawn'])
+    .select([
+      'fields',
+      'retention_days',
+      'business_id',
+      'name',
+      'city',
+      'country_code',
+      'standing',
+    ]);
+  const lookUp = batched(bulk.lookUp(requests, 'requests.id'));
+  const insert = batched((rows: ShareRow[]) => store(bulk, rows));
 
-  const outcomes = new Map<Upload, Outcome>();
-  const accepted = new Map<ShareRow, Upload>();
-  for (const upload of uploads) {
-    const request = requests.get(upload.request_id);
-    if (!request) continue;
+  return async (upload) => {
+    const request = (await lookUp(upload.request_id)).find(({ id }) => id === upload.request_id);
+    if (!request) return null;
     const demand = {
       businessId: request.business_id,
       business: request,
@@ -37,11 +56,8 @@ export async function answerRequests(
       withdrawn: request.withdrawn === 1,
     };
     const refusal = refusalOf(upload, demand, now());
-    if (refusal) outcomes.set(upload, refusal);
-    else accepted.set({ ...upload, business_name: request.name, city: request.city }, upload);
-  }
-
-  const stored = new Set(await insertShares(db, [...accepted.keys()]));
-  for (const [row, upload] of accepted) outcomes.set(upload, stored.has(row) ? row : 'taken');
-  return outcomes;
+    if (refusal) return refusal;
+    const row = { business_name: request.name, city: request.city, ...upload };
+    return (await insert(row)).has(row) ? row : 'taken';
+  };
 }

@@ -9,12 +9,12 @@ import type { ShareRow } from '../database/tables';
 import { sendReceipts } from '../mail/receipts';
 import type { Services } from '../services';
 import { answerAsk } from './answer-ask';
-import { answerRequests } from './answer-requests';
+import { createRequestAnswerer } from './answer-requests';
 import { announceShare, statusOf, type ShareNews } from './rows';
 import type { Upload } from './rules';
 
 /** Lets the next batch of follow-ups grow: nobody is waiting for them. */
-const FOLLOW_UP_PAUSE_MS = 20;
+const FOLLOW_UP_PAUSE_MS = 100;
 
 function toUpload(userId: string, share: SealedShare): Upload {
   const { businessId, requestId, fieldsSent, sentAt, deleteAt, wrappedKey, ciphertext } = share;
@@ -44,7 +44,7 @@ export function createSender(
   services: Services,
 ): (userId: string, share: SealedShare) => Promise<ShareNews> {
   const { db, bus, now, inBackground } = services;
-  const answerRequest = batched((uploads: Upload[]) => answerRequests(services, uploads));
+  const answerRequest = createRequestAnswerer(services);
   const followUp = batched(async (shares: ShareRow[]) => {
     await Promise.all([flagManySends(services, shares), sendReceipts(services, shares)]);
     await setTimeout(FOLLOW_UP_PAUSE_MS);
@@ -61,8 +61,7 @@ export function createSender(
 
   return async (userId, share) => {
     const upload = toUpload(userId, share);
-    const outcome =
-      (await answerRequest(upload)).get(upload) ?? (await answerAsk(services, upload));
+    const outcome = (await answerRequest(upload)) ?? (await answerAsk(services, upload));
     const isNew = outcome !== 'taken' && !(outcome instanceof ApiError);
     if (isNew) inBackground(followUp(outcome));
     const stored = isNew ? outcome : await replay(upload, outcome);
