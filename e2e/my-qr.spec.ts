@@ -1,4 +1,6 @@
 import {
+  generateKeyPair,
+  toBase64,
   MINUTE_MS,
   myQrAskKey,
   newSecret,
@@ -84,6 +86,30 @@ test('my qr: a code six minutes old is refused', async ({ newPage, guest, advanc
   await late.goto(link);
   await expect(late.getByRole('status')).toContainText('This code has expired');
   expect((await guest.api(routes.listAsks)).items).toEqual([]);
+});
+
+test('my qr: a request whose key the server swapped fails its check, and staff are told', async ({
+  newPage,
+  guest,
+  demo,
+}) => {
+  const [page, link] = [await newPage(PHONE), await guest.myQr()];
+  await askAsGuest(page, link, NAME);
+  const { terms } = await guest.nextAsk();
+  const publicKey = toBase64((await generateKeyPair()).publicKey);
+  await demo.services.db
+    .updateTable('asks')
+    .set({ terms: JSON.stringify({ ...terms, publicKey }) })
+    .execute();
+  const swapped = await guest.nextAsk();
+  expect(await verifyAsk(await myQrAskKey(readMyQrLink(link)), swapped.terms, swapped.mac)).toBe(
+    false,
+  );
+  await guest.api(routes.declineAsk, {
+    params: { id: terms.id },
+    body: { reason: 'not_authentic' },
+  });
+  await expect(page.getByRole('status')).toContainText("The guest's phone refused the request");
 });
 
 test('my qr: a lost reply does not spend the code, and no answer lapses', async ({
