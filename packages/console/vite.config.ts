@@ -5,7 +5,7 @@ import { defineConfig } from 'vite';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-const PAGES = ['console/index.html', 'q/index.html'];
+const PAGES = ['console/index.html', 'q/index.html', 'p/index.html'];
 
 /** The site's pages. `--mode demo` adds the side-by-side page, and prefers `.demo` twins. */
 export default defineConfig(({ mode }) => {
