@@ -1,0 +1,1 @@
+export type Haptics = (kind: 'tap' | 'success' | 'error') => void;

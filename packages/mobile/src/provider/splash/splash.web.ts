@@ -1,0 +1,1 @@
+export const hideSplash = (): void => document.getElementById('splash')?.remove();

@@ -1,0 +1,4 @@
+import { backings } from './backings';
+import { createVault } from './vault';
+
+export const vault = createVault(backings);
