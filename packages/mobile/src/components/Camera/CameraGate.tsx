@@ -28,7 +28,11 @@ export function CameraGate({ children, fallback }: Props): ReactNode {
   if (state === 'granted') return children(setState);
   const { openSettings } = cameraPermission;
   return (
-    <Message icon={CameraOff} tone="warning" text={t(state === 'denied' ? 'camera.denied' : 'camera.unavailable')}>
+    <Message
+      icon={CameraOff}
+      tone="warning"
+      text={t(state === 'denied' ? 'camera.denied' : 'camera.unavailable')}
+    >
       {state === 'denied' && openSettings && (
         <Button label={t('camera.openSettings')} onPress={openSettings} />
       )}

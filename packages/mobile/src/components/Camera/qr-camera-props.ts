@@ -1,4 +1,6 @@
-export type CameraFailure = 'denied' | 'unavailable' | 'error';
+import type { CameraFailure } from '../../provider/camera/web-camera';
+
+export type { CameraFailure };
 
 /** A camera view that fills its parent, and reports a QR code on every frame that shows one. */
 export interface QrCameraProps {

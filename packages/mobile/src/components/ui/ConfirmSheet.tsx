@@ -15,7 +15,13 @@ interface Props {
 }
 
 /** The question before something that can't be undone. */
-export function ConfirmSheet({ title, text, confirmLabel, onConfirm, onClose }: Props): ReactElement {
+export function ConfirmSheet({
+  title,
+  text,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = async () => {
     await onConfirm();

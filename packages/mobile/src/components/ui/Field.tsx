@@ -46,7 +46,11 @@ export function Field({ label, hint, error, ltr, style, ...input }: Props): Reac
         />
       </View>
       {note !== undefined && (
-        <Text role={error ? 'alert' : undefined} variant="secondary" tone={error ? 'danger' : 'muted'}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="secondary"
+          tone={error ? 'danger' : 'muted'}
+        >
           {note}
         </Text>
       )}

@@ -9,7 +9,14 @@ export function Group({ title, children }: { title?: string; children: ReactNode
   const { colors } = useTheme();
   return (
     <Section title={title}>
-      <View style={{ backgroundColor: colors.group, borderRadius: 16, paddingHorizontal: 14, paddingVertical: 4 }}>
+      <View
+        style={{
+          backgroundColor: colors.group,
+          borderRadius: 16,
+          paddingHorizontal: 14,
+          paddingVertical: 4,
+        }}
+      >
         {children}
       </View>
     </Section>

@@ -12,7 +12,11 @@ interface Props extends ComponentProps<typeof Icon> {
 export function IconButton({ label, onPress, ...icon }: Props): ReactElement {
   const { run } = useAction(onPress);
   return (
-    <Tappable aria-label={label} onPress={run} style={{ alignItems: 'center', justifyContent: 'center' }}>
+    <Tappable
+      aria-label={label}
+      onPress={run}
+      style={{ alignItems: 'center', justifyContent: 'center' }}
+    >
       <Icon size={24} {...icon} />
     </Tappable>
   );

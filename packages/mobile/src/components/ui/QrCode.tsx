@@ -14,7 +14,10 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
       accessible
       role="img"
       aria-label={label}
-      style={[ltr.style, { alignSelf: 'center', backgroundColor: '#ffffff', borderRadius: 16, padding: 20 }]}
+      style={[
+        ltr.style,
+        { alignSelf: 'center', backgroundColor: '#ffffff', borderRadius: 16, padding: 20 },
+      ]}
     >
       <QrSvg value={text} size={size} ecl="L" />
     </View>

@@ -63,7 +63,9 @@ export function Row(props: Content & { onPress: () => unknown; end?: ReactNode }
 }
 
 /** One of several choices. */
-export function ChoiceRow(props: Content & { chosen: boolean; onPress: () => unknown }): ReactElement {
+export function ChoiceRow(
+  props: Content & { chosen: boolean; onPress: () => unknown },
+): ReactElement {
   const { run } = useAction(props.onPress);
   return (
     <Tappable role="radio" aria-checked={props.chosen} onPress={run} style={styles.row}>
@@ -74,7 +76,9 @@ export function ChoiceRow(props: Content & { chosen: boolean; onPress: () => unk
 }
 
 /** The whole line is the switch. It is drawn here so that it mirrors with the app's direction. */
-export function SwitchRow(props: Content & { on: boolean; onChange: (on: boolean) => unknown }): ReactElement {
+export function SwitchRow(
+  props: Content & { on: boolean; onChange: (on: boolean) => unknown },
+): ReactElement {
   const { on, onChange } = props;
   const { colors } = useTheme();
   const { run } = useAction(() => {
@@ -84,7 +88,13 @@ export function SwitchRow(props: Content & { on: boolean; onChange: (on: boolean
   return (
     <Tappable role="switch" aria-checked={on} onPress={run} style={styles.row}>
       <RowContent {...props} />
-      <View style={[styles.track, on && styles.on, { backgroundColor: on ? colors.fill : colors.switchOff }]}>
+      <View
+        style={[
+          styles.track,
+          on && styles.on,
+          { backgroundColor: on ? colors.fill : colors.switchOff },
+        ]}
+      >
         <View style={[styles.thumb, { backgroundColor: colors.onFill }]}>
           {on && <Check size={14} strokeWidth={3} color={colors.fill} />}
         </View>
@@ -98,5 +108,11 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   track: { width: 48, borderRadius: 15, padding: 3, flexDirection: 'row' },
   on: { justifyContent: 'flex-end' },
-  thumb: { width: 24, height: 24, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -38,7 +38,12 @@ export function Screen({ title, action, footer, scroll = true, children }: Props
       {title !== undefined && (
         <View style={[styles.bar, !canGoBack && styles.barWithoutBack]}>
           {canGoBack && (
-            <IconButton shape={ArrowLeft} mirrors label={t('common.back')} onPress={navigation.goBack} />
+            <IconButton
+              shape={ArrowLeft}
+              mirrors
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
           )}
           <Text role="heading" aria-level={1} variant="title" style={styles.screen}>
             {title}

@@ -22,7 +22,15 @@ interface Props {
 }
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} accessibilityRole="none" accessibilityLabel="" accessibilityHint="" />
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel=""
+    accessibilityHint=""
+  />
 );
 
 /** A bottom sheet that is open for as long as it is rendered. */
@@ -58,7 +66,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       style={{ backgroundColor: colors.card, borderTopStartRadius: 16, borderTopEndRadius: 16 }}
     >
       <BottomSheetScrollView>
-        <View role="dialog" aria-modal aria-label={title} style={{ padding: 16, paddingBottom: 16 + bottom, gap: 10 }}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ padding: 16, paddingBottom: 16 + bottom, gap: 10 }}
+        >
           <View style={{ flexDirection: 'row', alignItems: 'center' }}>
             <Text role="heading" aria-level={2} variant="heading" style={{ flex: 1 }}>
               {title}

@@ -10,7 +10,11 @@ export function Spinner({ label }: { label?: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={{ flexGrow: 1, justifyContent: 'center', gap: 12, padding: 24 }}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={label ?? t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={colors.accent}
+        aria-label={label ?? t('common.loading')}
+      />
       {label !== undefined && (
         <Text tone="muted" centered>
           {label}

@@ -33,6 +33,9 @@ export function Text(props: Props): ReactElement {
   };
   const weight = (bold ?? HEADINGS.includes(variant)) ? 'bold' : 'regular';
   return (
-    <NativeText {...rest} style={[base, font(weight), centered ? CENTERED : TEXT_AT_START, style]} />
+    <NativeText
+      {...rest}
+      style={[base, font(weight), centered ? CENTERED : TEXT_AT_START, style]}
+    />
   );
 }

@@ -12,7 +12,10 @@ import { Text } from './Text';
 function Pill({ text, failed }: { text?: string; failed?: boolean }) {
   const { colors } = useTheme();
   return (
-    <View role="alert" style={[styles.pill, { backgroundColor: failed ? colors.dangerFill : colors.fill }]}>
+    <View
+      role="alert"
+      style={[styles.pill, { backgroundColor: failed ? colors.dangerFill : colors.fill }]}
+    >
       <Icon shape={failed ? CircleAlert : CircleCheck} size={20} tone="onFill" />
       <Text variant="secondary" tone="onFill">
         {text}

@@ -4,6 +4,6 @@ import type { Cell } from '../../provider/storage/cell';
 
 /** A stored value, kept current. Suspends until first read; a failed read goes to the boundary. */
 export function useCell<T>(cell: Cell<T>): T {
-  const value = useSyncExternalStore(cell.subscribe, cell.peek);
-  return value === undefined ? use(cell.load()) : value;
+  useSyncExternalStore(cell.subscribe, cell.peek);
+  return use(cell.load());
 }

@@ -1,6 +1,21 @@
-const slate = { 50: '#f8fafc', 100: '#f1f5f9', 200: '#e2e8f0', 300: '#cbd5e1', 500: '#64748b', 600: '#475569', 900: '#0f172a' };
+const slate = {
+  50: '#f8fafc',
+  100: '#f1f5f9',
+  200: '#e2e8f0',
+  300: '#cbd5e1',
+  500: '#64748b',
+  600: '#475569',
+  900: '#0f172a',
+};
 const gray = { 700: '#374151', 800: '#1f2937', 900: '#111827' };
-const indigo = { 100: '#e0e7ff', 200: '#c7d2fe', 300: '#a5b4fc', 600: '#4f46e5', 700: '#4338ca', 900: '#312e81' };
+const indigo = {
+  100: '#e0e7ff',
+  200: '#c7d2fe',
+  300: '#a5b4fc',
+  600: '#4f46e5',
+  700: '#4338ca',
+  900: '#312e81',
+};
 
 /** Colours by role, from Tailwind's scales. Each text role has a contrast of 4.5 on its grounds. */
 export const LIGHT = {

@@ -48,7 +48,8 @@ export function createCell<T>(
   let loading: Promise<T> | undefined;
 
   const publish = (text: string | null, value: T) => {
-    loading = Promise.resolve(value);
+    // React reads `status` and `value`, and so never suspends on a value that is known.
+    loading = Object.assign(Promise.resolve(value), { status: 'fulfilled', value });
     known = { text, value };
     listeners.forEach((listener) => listener());
     return value;

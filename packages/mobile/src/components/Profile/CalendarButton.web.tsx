@@ -1,0 +1,2 @@
+/** The date picker has no browser version. There the date is typed. */
+export const CalendarButton = (): null => null;

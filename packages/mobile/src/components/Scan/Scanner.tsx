@@ -1,0 +1,1 @@
+export { Viewfinder as Scanner } from './Viewfinder';

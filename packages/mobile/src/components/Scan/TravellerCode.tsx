@@ -1,0 +1,1 @@
+export { QrCode as TravellerCode } from '../ui/QrCode';
