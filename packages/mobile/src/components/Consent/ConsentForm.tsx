@@ -15,6 +15,7 @@ import type { ConsentRequest } from '../../provider/send/consent';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { FieldChoices } from './FieldChoices';
 import { Recipient } from './Recipient';
 
@@ -37,11 +38,16 @@ export function ConsentForm({
       routes: [{ name: 'Tabs', state: { routes: [{ name: 'HomeTab', state: home }] } }],
     });
   };
+  const footer = (
+    <>
+      <Text variant="secondary" bold centered>
+        {t('consent.deletion', { date: format.day(deleteAt) })}
+      </Text>
+      <Button icon={Fingerprint} label={t('consent.send')} onPress={send} />
+    </>
+  );
   return (
-    <Screen
-      title={t('consent.title')}
-      footer={<Button icon={Fingerprint} label={t('consent.send')} onPress={send} />}
-    >
+    <Screen title={t('consent.title')} footer={footer}>
       <Recipient request={request} />
       <FieldChoices fields={request.fields} consent={consent} />
       <Notice
@@ -50,11 +56,7 @@ export function ConsentForm({
         title={t('consent.neverTitle')}
         text={t('consent.never')}
       />
-      <Notice
-        icon={Timer}
-        title={t('consent.deletion', { date: format.day(deleteAt) })}
-        text={t('consent.retention', { count: request.retentionDays })}
-      />
+      <Notice icon={Timer} text={t('consent.retention', { count: request.retentionDays })} />
       <Button kind="plain" label={t('consent.decline')} onPress={screens.goBack} />
     </Screen>
   );
