@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Jest's mock factories can't import. */
 // Everything that is Swift, Kotlin or C++ on a phone is replaced here, and nothing else is.
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';

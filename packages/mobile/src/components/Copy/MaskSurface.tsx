@@ -48,7 +48,6 @@ export function MaskSurface({ masks, selected, select, put }: Masks): ReactEleme
   }
 
   const drag = Gesture.Pan().runOnJS(true).minDistance(2).maxPointers(1);
-  // eslint-disable-next-line react-hooks/refs -- the gesture calls these on a touch, not in a render
   drag.onBegin(take).onUpdate(follow).onEnd(release);
   const outlineStyle = useAnimatedStyle(() => {
     const rect = outline.value;
