@@ -27,7 +27,12 @@ export async function decrypt(key: CryptoKey, bytes: Bytes, additionalData: Byte
 /** 32 bytes of HKDF-SHA256 from a random secret, with no salt and `label` as its info. */
 export async function deriveBytes(secret: Bytes, label: string): Promise<Bytes> {
   const key = await crypto.subtle.importKey('raw', secret, { name: 'HKDF' }, false, ['deriveBits']);
-  const algorithm = { name: 'HKDF', hash: 'SHA-256', salt: new Uint8Array(32), info: toUtf8(label) };
+  const algorithm = {
+    name: 'HKDF',
+    hash: 'SHA-256',
+    salt: new Uint8Array(32),
+    info: toUtf8(label),
+  };
   return new Uint8Array(await crypto.subtle.deriveBits(algorithm, key, 256));
 }
 

@@ -32,7 +32,11 @@ export async function openAccount(session: TravellerSession): Promise<Account> {
   const end = () => endSession(session.token);
   const api = sessionApi(session.token, () => void end().catch(() => undefined));
   const queue = createSendQueue({ api, shares: cell(sharesSlot), now: clock.now });
-  await Promise.all([cell(documentsSlot).load(), cell(profileSlot).load(), cell(sharesSlot).load()]);
+  await Promise.all([
+    cell(documentsSlot).load(),
+    cell(profileSlot).load(),
+    cell(sharesSlot).load(),
+  ]);
   return {
     id: session.user.id,
     session,

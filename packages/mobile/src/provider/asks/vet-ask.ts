@@ -26,7 +26,9 @@ async function checkMyQr({ terms, mac }: PendingAsk, cell: Cell<MyQrCodes>, now:
     if (code.askId !== null || hasExpired(code, now)) return 'code_expired';
     await cell.update((codes) => ({
       ...codes,
-      shown: codes.shown.map((old) => (old.token === code.token ? { ...old, askId: terms.id } : old)),
+      shown: codes.shown.map((old) =>
+        old.token === code.token ? { ...old, askId: terms.id } : old,
+      ),
     }));
     return 'authentic';
   }
@@ -35,7 +37,9 @@ async function checkMyQr({ terms, mac }: PendingAsk, cell: Cell<MyQrCodes>, now:
 
 async function checkPass({ terms, mac }: PendingAsk, cell: Cell<string | null>): Promise<Verdict> {
   const secret = await cell.refresh();
-  return secret && (await verifyAsk(await passAskKey(secret), terms, mac)) ? 'authentic' : 'not_authentic';
+  return secret && (await verifyAsk(await passAskKey(secret), terms, mac))
+    ? 'authentic'
+    : 'not_authentic';
 }
 
 function requestOf({ terms, business }: PendingAsk): ConsentRequest | null {

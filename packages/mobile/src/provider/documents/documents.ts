@@ -64,7 +64,10 @@ export function createDocumentShelf(
       await change((documents) => {
         const kept = documents.filter((old) => !isReplaced(old));
         const primary = primaryOf(kept);
-        return withPrimary([...kept, added], (documentProblem(primary, today) ? added : primary)?.id);
+        return withPrimary(
+          [...kept, added],
+          (documentProblem(primary, today) ? added : primary)?.id,
+        );
       });
     },
     remove: (id) =>

@@ -4,7 +4,8 @@ import { AppError } from '../errors/app-error';
 import type { Passkeys } from './types';
 
 function named(error: unknown): never {
-  const cancelled = error instanceof Error && ['NotAllowedError', 'AbortError'].includes(error.name);
+  const cancelled =
+    error instanceof Error && ['NotAllowedError', 'AbortError'].includes(error.name);
   throw new AppError(cancelled ? 'cancelled' : 'passkey_unavailable', error);
 }
 

@@ -45,7 +45,17 @@ export function holderOf(document: IdentityDocument, profile: Profile): Holder {
   const { address, children } = profile;
   // Only a valid document gets as far as Consent.
   const documentValid = true;
-  return { givenNames, surname, level, birthDate, nationality, sex, address, children, documentValid };
+  return {
+    givenNames,
+    surname,
+    level,
+    birthDate,
+    nationality,
+    sex,
+    address,
+    children,
+    documentValid,
+  };
 }
 
 export const hasExpired = (request: { expiresAt: string }, now: number): boolean =>
@@ -62,7 +72,14 @@ export async function sealConsent(
   const { businessId, requestId, name, publicKey } = request;
   const sentAt = toInstant(now);
   const deleteAt = deleteAtOf(sentAt, request.retentionDays);
-  const meta = { id: uuid(), businessId, requestId, fieldsSent: fieldsOf(record), sentAt, deleteAt };
+  const meta = {
+    id: uuid(),
+    businessId,
+    requestId,
+    fieldsSent: fieldsOf(record),
+    sentAt,
+    deleteAt,
+  };
   const { ciphertext, wrappedKey } = await sealShare(meta, record, fromBase64(publicKey));
   const unchecked =
     request.trust === 'unchecked'

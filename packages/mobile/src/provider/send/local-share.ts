@@ -47,7 +47,13 @@ export const sharesSlot = defineSlot('shares', z.array(localShareSchema), []);
 export function withNews(share: LocalShare, status: StoredStatus): LocalShare {
   const known = share.status === 'pending' || share.status === 'not_sent' ? status : share.status;
   const revokeQueued = share.revokeQueued && !isFinal(status);
-  return { ...share, status: laterStatus(known, status), problem: null, upload: null, revokeQueued };
+  return {
+    ...share,
+    status: laterStatus(known, status),
+    problem: null,
+    upload: null,
+    revokeQueued,
+  };
 }
 
 export const refused = (share: LocalShare, problem: Problem): LocalShare =>
