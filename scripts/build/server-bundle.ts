@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 
-/** Bundles a server program into one ES module, which needs only better-sqlite3 beside it. */
+/** Bundles a server program into one executable ES module, which needs only better-sqlite3 beside it. */
 export async function bundleServer(entry: string, outfile: string): Promise<void> {
   await build({
     entryPoints: [entry],
@@ -12,7 +12,7 @@ export async function bundleServer(entry: string, outfile: string): Promise<void
     external: ['better-sqlite3'],
     // The CommonJS dependencies call `require` for Node's own modules.
     banner: {
-      js: "import { createRequire as requirer } from 'node:module'; const require = requirer(import.meta.url);",
+      js: "#!/usr/bin/env node\nimport { createRequire as requirer } from 'node:module'; const require = requirer(import.meta.url);",
     },
   });
 }
