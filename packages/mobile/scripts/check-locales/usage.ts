@@ -1,9 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import ts from 'typescript';
 
-const SOURCE_FOLDERS = ['src', 'scripts'];
+/** The server words its receipts from the same catalogues. */
+const SOURCE_FOLDERS = ['src', 'scripts', '../server/src/mail'];
 
 /**
  * Tells whether the source names a key: whole in a string, or by a template that starts with a
@@ -23,7 +24,7 @@ export function findKeyUsage(root: string): (key: string) => boolean {
     ts.forEachChild(node, visit);
   };
 
-  for (const folder of SOURCE_FOLDERS.map((name) => join(root, name))) {
+  for (const folder of SOURCE_FOLDERS.map((name) => join(root, name)).filter(existsSync)) {
     for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
       if (!/\.tsx?$/.test(name)) continue;
       const text = readFileSync(join(folder, name), 'utf8');

@@ -11,17 +11,19 @@ const load = async (language: string) =>
 async function translator(language: string) {
   const english = await load('en');
   const own = await load(language).catch(() => english);
-  return (group: keyof Catalogue, key: string, values: Record<string, string> = {}) =>
-    (own[group]?.[key] ?? english[group]?.[key] ?? key).replace(
+  return (path: `${keyof Catalogue}.${string}`, values: Record<string, string> = {}) => {
+    const [group, key] = path.split('.') as [keyof Catalogue, string];
+    return (own[group]?.[key] ?? english[group]?.[key] ?? key).replace(
       /\{\{(\w+)\}\}/g,
       (_, name: string) => values[name] ?? '',
     );
+  };
 }
 
 /** The mail that proves an address, in `language` or else in English. */
 export async function confirmationMail(language: string, code: string): Promise<Mail> {
   const t = await translator(language);
-  return { subject: t('receipt', 'codeSubject'), text: t('receipt', 'code', { code }) };
+  return { subject: t('receipt.codeSubject'), text: t('receipt.code', { code }) };
 }
 
 export type Receipt = Pick<ShareRow, 'business_name' | 'fields' | 'sent_at' | 'delete_at'>;
@@ -37,10 +39,10 @@ export async function receiptMail(language: string, share: Receipt): Promise<Mai
   });
   const business = share.business_name;
   const lines = [
-    t('receipt', 'sent', { business, date: dates.format(share.sent_at) }),
-    ...share.fields.split(',').map((field) => `- ${t('fields', field)}`),
+    t('receipt.sent', { business, date: dates.format(share.sent_at) }),
+    ...share.fields.split(',').map((field) => `- ${t(`fields.${field}`)}`),
     '',
-    t('receipt', 'deletion', { date: dates.format(share.delete_at) }),
+    t('receipt.deletion', { date: dates.format(share.delete_at) }),
   ];
-  return { subject: t('receipt', 'subject', { business }), text: lines.join('\n') };
+  return { subject: t('receipt.subject', { business }), text: lines.join('\n') };
 }
