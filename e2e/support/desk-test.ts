@@ -27,11 +27,12 @@ import {
 import { targetOf } from '../../packages/server/test/support/asks';
 import { Desk } from './desk';
 
-const WEB_ROOT = process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist', import.meta.url));
+export const WEB_ROOT =
+  process.env.WEB_ROOT ?? fileURLToPath(new URL('../../dist', import.meta.url));
 
 // The server imports JSON as a bundler allows, which Playwright's own loader does not.
 let loading: Promise<typeof Demo> | undefined;
-const loadServer = (): Promise<typeof Demo> =>
+export const loadServer = (): Promise<typeof Demo> =>
   (loading ??= tsImport('../../packages/server/src/demo/start-demo.ts', import.meta.url) as Promise<
     typeof Demo
   >);
