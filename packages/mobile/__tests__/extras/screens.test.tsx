@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { AppState, NativeModules, Text, type AppStateStatus } from 'react-native';
 
@@ -20,7 +20,7 @@ const SLOW = { timeout: 60_000 };
 
 async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name }, SLOW);
-  await act(async () => fireEvent.press(button));
+  await fireEventAsync.press(button);
 }
 
 async function show(children: React.ReactNode, { hasPicture = true } = {}) {
@@ -66,7 +66,7 @@ test('the phone shares a PDF of the flattened copy alone, and records it only on
 
   await press('Create the copy');
   expect(screen.getByText('Fill in this field.')).toBeTruthy();
-  fireEvent.changeText(screen.getByLabelText('Recipient'), '  Agence  du Port ');
+  await fireEventAsync.changeText(screen.getByLabelText('Recipient'), '  Agence  du Port ');
   await press('Create the copy');
   await screen.findByLabelText(/^Agence du Port · .* · single use$/, {}, SLOW);
 

@@ -45,7 +45,7 @@ export function Screen({ title, action, footer, scroll = true, children }: Props
               onPress={navigation.goBack}
             />
           )}
-          <Text role="heading" aria-level={1} variant="title" style={styles.screen}>
+          <Text role="heading" aria-level={1} variant="title" style={styles.title}>
             {title}
           </Text>
           {action}
@@ -70,7 +70,16 @@ export function Screen({ title, action, footer, scroll = true, children }: Props
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 56, paddingHorizontal: 6 },
+  title: { flexGrow: 1, flexBasis: '55%' },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 56,
+    paddingHorizontal: 6,
+  },
   barWithoutBack: { paddingStart: 16 },
   content: { flexGrow: 1, padding: 16, paddingTop: 8, gap: 16 },
   footer: { paddingHorizontal: 16, paddingVertical: 10, gap: 6, borderTopWidth: 1 },

@@ -49,7 +49,9 @@ export function createCell<T>(
 
   const publish = (text: string | null, value: T) => {
     // React reads `status` and `value`, and so never suspends on a value that is known.
-    loading = Object.assign(Promise.resolve(value), { status: 'fulfilled', value });
+    // A first read keeps its promise, which a suspended screen is waiting on.
+    const promise = (!known && loading) || Promise.resolve(value);
+    loading = Object.assign(promise, { status: 'fulfilled', value });
     known = { text, value };
     listeners.forEach((listener) => listener());
     return value;
@@ -81,7 +83,7 @@ export function createCell<T>(
     load: () =>
       (loading ??= refresh().catch((error: unknown) => {
         // Kept for a moment, so that a suspended screen sees the failure instead of asking again.
-        setTimeout(() => (loading = undefined), RETRY_AFTER_MS);
+        setTimeout(() => (loading = known && loading), RETRY_AFTER_MS);
         throw error;
       })),
     refresh,
