@@ -1,8 +1,7 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { Image } from 'react-native-nitro-image';
+import { fromByteArray } from 'react-native-quick-base64';
 import { PhotoRecognizer, type Text } from 'react-native-vision-camera-ocr-plus';
-
-import { toBase64 } from '@identity-check/common';
 
 import { shownArea, type Area } from '../camera/area';
 import type { Picture } from '../documents/types';
@@ -69,7 +68,7 @@ async function cut(image: Image, { x, y, width, height }: Area): Promise<Picture
   const part = await image.cropAsync(x, y, x + width, y + height);
   try {
     const { buffer } = await part.toEncodedImageDataAsync('jpg', 85);
-    return { base64: toBase64(new Uint8Array(buffer)), width, height };
+    return { base64: fromByteArray(new Uint8Array(buffer)), width, height };
   } finally {
     part.dispose();
   }
