@@ -6,6 +6,7 @@ import { expect, type BrowserContextOptions, type Page } from '@playwright/test'
 
 import { installTurningHead, WAVED_PRINT_MS, writeWavedPrint } from './selfie-cameras';
 import { expectAccessible, test as base } from './support/desk-test';
+import { withPasskeys } from './support/desk-owner';
 
 const test = base.extend({
   launchOptions: [
@@ -37,17 +38,7 @@ const press = (page: Page, name: string) =>
 const nextStep = (page: Page) => page.getByRole('heading', { name: 'Profile', exact: true });
 
 async function openSelfieStep(page: Page): Promise<void> {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await withPasskeys(page);
   await page.goto('/app/');
   await press(page, 'Create an account');
   await press(page, 'Scan with the camera');

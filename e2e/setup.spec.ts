@@ -9,6 +9,7 @@ import { require as tsRequire } from 'tsx/cjs/api';
 import type * as PageVideo from './page-video';
 import { installTurningHead } from './selfie-cameras';
 import { expectAccessible, test as base } from './support/desk-test';
+import { withPasskeys } from './support/desk-owner';
 
 // Not the demo's specimen, so that only the camera can have given these values.
 const MRZ = writeMrz({
@@ -45,17 +46,7 @@ const press = (page: Page, name: string) => page.getByRole('button', { name, exa
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function signUp(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await withPasskeys(page);
   await page.goto('/app/');
   await press(page, 'Create an account');
   await expect(heading(page, 'Register a document')).toBeVisible();

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { routes, travellerSessionSchema, type TravellerSession } from '@identity-check/common';
 import { expect, type BrowserContextOptions, type Locator, type Page } from '@playwright/test';
 
+import { withPasskeys } from './desk-owner';
+
 /** The app, in English, for the journeys that start from Home or Settings. */
 export class ExtrasPhone {
   private constructor(
@@ -16,17 +18,7 @@ export class ExtrasPhone {
     mrz?: string,
   ): Promise<ExtrasPhone> {
     const page = await newPage({ viewport: { width: 375, height: 720 }, deviceScaleFactor: 2 });
-    const devtools = await page.context().newCDPSession(page);
-    await devtools.send('WebAuthn.enable');
-    await devtools.send('WebAuthn.addVirtualAuthenticator', {
-      options: {
-        protocol: 'ctap2',
-        transport: 'internal',
-        hasResidentKey: true,
-        hasUserVerification: true,
-        isUserVerified: true,
-      },
-    });
+    await withPasskeys(page);
     await page.goto('/app/');
     const reply = page.waitForResponse(`**${routes.register.path}`);
     await page.getByRole('button', { name: 'Create an account' }).click();
